@@ -1,0 +1,38 @@
+"""The demo studio, created through the public API."""
+
+from dev.api_client import ApiClient, Json
+from dev.mailers import RecordingMailer
+from dev.seed.demo_media import DEMO_MEDIA_DIRECTORY
+from dev.seed.visits import seed_visits
+
+DEMO_EMAIL = "demo@example.com"
+
+PROJECTS = [
+    ("Courtyard House", "Lake Road Estates", "Plot 14, Lake Road", "active"),
+    ("Hill Street Café", "Hill Street Coffee Co.", "22 Hill Street", "active"),
+    ("Orchard Pavilion", "Orchard Trust", "North Orchard, Mill Lane", "active"),
+    ("Garden Flat", "Banyan Court Homes", "2B Banyan Court", "handedOver"),
+]
+
+
+def seed_demo_studio(server_url: str, mailer: RecordingMailer) -> list[Json]:
+    """Create the demo studio unless it exists, and return its projects."""
+    with ApiClient(server_url) as client:
+        session = client.sign_in(mailer, DEMO_EMAIL)
+        if session["member"] is None:
+            create_demo_records(client)
+        projects: list[Json] = client.get("/projects").json()
+        return projects
+
+
+def create_demo_records(client: ApiClient) -> None:
+    studio = client.create_studio()
+    logo = (DEMO_MEDIA_DIRECTORY / "studio-logo.png").read_bytes()
+    client.upload_media("studioLogo", studio["id"], logo)
+    projects = {
+        name: client.create_project(
+            name=name, clientName=client_name, siteAddress=site_address, status=status
+        )
+        for name, client_name, site_address, status in PROJECTS
+    }
+    seed_visits(client, projects)

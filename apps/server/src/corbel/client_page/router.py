@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Request, Response
+from fastapi.responses import HTMLResponse
+
+from corbel.client_page.links import ActiveLink
+from corbel.client_page.media_access import get_visible_media
+from corbel.client_page.rendering import render_page
+from corbel.context import Context, Snapshot
+from corbel.media.responses import build_media_response
+from corbel.media.storage import VariantWidth
+from corbel.visits.client_view import find_cover_photo_id, load_timeline
+
+router = APIRouter(prefix="/c/{token}", tags=["client page"], default_response_class=HTMLResponse)
+
+
+@router.head("", include_in_schema=False)
+@router.get("")
+async def show_project(link: ActiveLink, context: Context, session: Snapshot) -> HTMLResponse:
+    return render_page(
+        "project.html",
+        link=link,
+        public_url=context.settings.public_url,
+        cover_photo_id=await find_cover_photo_id(session, link.project),
+        timeline=await load_timeline(session, link.project, page_number=1),
+    )
+
+
+@router.get("/media/{media_id}", response_class=Response)
+async def download_client_media(
+    media_id: UUID,
+    request: Request,
+    link: ActiveLink,
+    context: Context,
+    session: Snapshot,
+    width: VariantWidth | None = None,
+) -> Response:
+    media = await get_visible_media(session, link, media_id)
+    return await build_media_response(request, context.media_storage, media, width)

@@ -1,0 +1,38 @@
+{% extends "branded.html" %}
+{% from "macros.html" import render_photo %}
+
+{% block head %}
+{# Chat apps keep a copy of a link preview, so it shows the logo and no site photo. #}
+<meta property="og:type" content="website">
+<meta property="og:site_name" content="{{ link.studio.name }}">
+<meta property="og:title" content="{{ link.project.name }}">
+<meta property="og:description" name="description" content="Project updates from {{ link.studio.name }}">
+{% if link.logo %}
+<meta property="og:image" content="{{ public_url }}{{ link.build_media_url(link.logo.id) }}">
+{% endif %}
+<meta name="twitter:card" content="summary">
+{% endblock %}
+
+{% block main %}
+<div class="project-heading">
+  <div>
+    <h1 dir="auto">{{ link.project.name }}</h1>
+    {% if timeline.visits %}
+    <p class="muted">Last site visit {{ timeline.visits[0].date | format_date }}</p>
+    {% else %}
+    <p class="muted">Your project page</p>
+    {% endif %}
+  </div>
+</div>
+
+{% if cover_photo_id %}
+<div class="cover">
+  {{ render_photo(link, cover_photo_id, "(min-width: 1120px) 1080px, calc(100vw - 40px)", "Latest photo of the site", is_lazy=false) }}
+</div>
+{% endif %}
+
+<div class="sections">
+  {% include "visits/section.html" %}
+</div>
+{% include "photo_viewer.html" %}
+{% endblock %}

@@ -1,0 +1,73 @@
+"""Conversion of exceptions to `{code, detail}` responses."""
+
+import logging
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.requests import ClientDisconnect
+from starlette.types import Scope
+
+from corbel.errors import ApiError
+from corbel.schemas import MEGABYTE
+from corbel.sync.writes import ReplayWithoutRecordError
+
+MAX_REPORTED_ERROR_COUNT = 10
+
+logger = logging.getLogger(__name__)
+
+
+def build_error_response(status_code: int, code: str, detail: str) -> JSONResponse:
+    return JSONResponse({"code": code, "detail": detail}, status_code)
+
+
+def build_body_limit_response(scope: Scope) -> JSONResponse:
+    limit = scope[MAX_BODY_SIZE_SCOPE_KEY] // MEGABYTE
+    detail = f"the request body exceeds the limit of {limit} MB"
+    return build_error_response(413, "body_too_large", detail)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error.status_code, error.code, error.detail)
+
+    @app.exception_handler(ReplayWithoutRecordError)
+    async def handle_replay(request: Request, error: ReplayWithoutRecordError) -> Response:
+        return Response(status_code=204)
+
+    @app.exception_handler(413)
+    async def handle_body_limit(request: Request, error: HTTPException) -> JSONResponse:
+        return build_body_limit_response(request.scope)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:
+        messages = [
+            f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
+            for item in error.errors()[:MAX_REPORTED_ERROR_COUNT]
+        ]
+        return build_error_response(400, "invalid_input", "; ".join(messages))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        code = HTTPStatus(error.status_code).name.lower()
+        response = build_error_response(error.status_code, code, error.detail)
+        response.headers.update(error.headers or {})
+        return response
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(request: Request, error: ClientDisconnect) -> JSONResponse:
+        return build_error_response(408, "request_incomplete", "the request body was cut off")
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
+        logger.error("Database operation failed: %s", error.orig)
+        return build_error_response(503, "database_unavailable", "the database is unavailable")
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        return build_error_response(500, "internal_error", "the request failed; see the server log")

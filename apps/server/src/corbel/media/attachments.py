@@ -1,0 +1,54 @@
+"""Attachment of uploaded media to records."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, update
+
+from corbel.errors import ConflictError, InvalidInputError, NotFoundError
+from corbel.media.models import Media, OwnerType
+from corbel.media.schemas import PhotoChanges
+from corbel.sync.writes import StudioWrite
+
+
+async def attach_media(
+    write: StudioWrite, owner_type: OwnerType, owner_id: UUID, media_ids: list[UUID]
+) -> list[UUID]:
+    """Attach media that was uploaded for this owner, and return `media_ids` without repeats."""
+    if not media_ids:
+        return []
+    query = select(Media).where(Media.id.in_(media_ids), ~Media.is_deleted).with_for_update()
+    media_by_id = {media.id: media for media in await write.session.scalars(query)}
+    for media_id in media_ids:
+        media = media_by_id.get(media_id)
+        if media is None:
+            raise ConflictError("media_missing", f"media_id={media_id} has not been uploaded")
+        if media.studio_id != write.studio.id:
+            raise NotFoundError("not_found", f"media_id={media_id} does not exist")
+        if (media.owner_type, media.owner_id) != (owner_type, owner_id):
+            detail = f"media_id={media_id} is not for ownerType={owner_type} ownerId={owner_id}"
+            raise InvalidInputError("media_owner_mismatch", detail)
+        media.is_attached = True
+    return list(dict.fromkeys(media_ids))
+
+
+async def apply_photo_changes(
+    write: StudioWrite,
+    owner_type: OwnerType,
+    owner_id: UUID,
+    photo_ids: list[UUID],
+    changes: PhotoChanges,
+) -> list[UUID]:
+    """Attach and delete media as `changes` says, and return the owner's new `photo_ids`."""
+    new_ids = [photo_id for photo_id in changes.add_photo_ids if photo_id not in photo_ids]
+    all_ids = photo_ids + await attach_media(write, owner_type, owner_id, new_ids)
+    removed_ids = set(all_ids) & set(changes.remove_photo_ids)
+    if removed_ids:
+        await mark_media_deleted(write, Media.id.in_(removed_ids))
+    return [photo_id for photo_id in all_ids if photo_id not in removed_ids]
+
+
+async def mark_media_deleted(write: StudioWrite, condition: ColumnElement[bool]) -> None:
+    """Stop serving the studio's matching media. `purge_deleted_media` removes the files."""
+    await write.session.execute(
+        update(Media).where(Media.studio_id == write.studio.id, condition).values(is_deleted=True)
+    )

@@ -1,0 +1,54 @@
+"""Conversion of an upload into the files that are stored for it."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from pathlib import Path
+from typing import BinaryIO
+
+from PIL import Image
+
+from corbel.media.images import decode_image, flatten_transparency
+from corbel.media.storage import FULL_SIZE_FILE_NAME, VariantWidth, get_file_name
+from corbel.schemas import MEGABYTE
+
+PHOTO_LONG_EDGE = 2048
+LOGO_LONG_EDGE = 1024
+
+
+@dataclass(frozen=True)
+class FileProperties:
+    mime: str
+    width: int
+    height: int
+
+
+@dataclass(frozen=True)
+class Processor:
+    max_byte_count: int
+    # Runs in a worker thread, with the upload and the output directory.
+    write_files: Callable[[BinaryIO, Path], FileProperties]
+
+
+def write_photo_files(source: BinaryIO, output_directory: Path) -> FileProperties:
+    image = flatten_transparency(decode_image(source, PHOTO_LONG_EDGE))
+    image.save(output_directory / FULL_SIZE_FILE_NAME, "JPEG", quality=82)
+    write_variants(image, output_directory)
+    return FileProperties("image/jpeg", image.width, image.height)
+
+
+def write_logo_files(source: BinaryIO, output_directory: Path) -> FileProperties:
+    image = decode_image(source, LOGO_LONG_EDGE)
+    image.save(output_directory / FULL_SIZE_FILE_NAME, "PNG")
+    write_variants(image, output_directory)
+    return FileProperties("image/png", image.width, image.height)
+
+
+def write_variants(image: Image.Image, output_directory: Path) -> None:
+    variant = image.copy()
+    for width in sorted(VariantWidth, reverse=True):
+        variant.thumbnail((width, PHOTO_LONG_EDGE), Image.Resampling.LANCZOS)
+        variant.save(output_directory / get_file_name(width), "WEBP", quality=70, method=3)
+
+
+PHOTO_PROCESSOR = Processor(30 * MEGABYTE, write_photo_files)
+LOGO_PROCESSOR = Processor(30 * MEGABYTE, write_logo_files)

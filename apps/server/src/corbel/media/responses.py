@@ -1,0 +1,26 @@
+"""HTTP responses for stored files."""
+
+import aiofiles.os
+from fastapi import Request, Response
+from fastapi.responses import FileResponse
+
+from corbel.errors import NotFoundError
+from corbel.media.models import Media
+from corbel.media.storage import MediaStorage, VariantWidth
+
+
+async def build_media_response(
+    request: Request, storage: MediaStorage, media: Media, width: VariantWidth | None
+) -> Response:
+    # no-cache makes a browser revalidate, so the caller's access check runs on every view.
+    headers = {"Cache-Control": "private, no-cache", "ETag": f'"{media.sha256}-{width or "full"}"'}
+    if request.headers.get("If-None-Match") == headers["ETag"]:
+        return Response(status_code=304, headers=headers)
+    path = storage.get_path(media, width)
+    try:
+        stat_result = await aiofiles.os.stat(path)
+    except FileNotFoundError as error:
+        detail = f"media_id={media.id} has no file with width={width}"
+        raise NotFoundError("not_found", detail) from error
+    mime = media.mime if width is None else "image/webp"
+    return FileResponse(path, headers=headers, media_type=mime, stat_result=stat_result)

@@ -1,0 +1,107 @@
+"""Storage and lookup of uploads."""
+
+import hashlib
+from pathlib import Path
+from uuid import UUID
+
+from anyio import CapacityLimiter, to_thread
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from corbel.context import AppContext
+from corbel.errors import ContentTooLargeError, InvalidInputError, NotFoundError
+from corbel.media.models import Media, OwnerType
+from corbel.media.processing import LOGO_PROCESSOR, PHOTO_PROCESSOR, Processor
+from corbel.media.schemas import MediaUpload
+from corbel.media.storage import FULL_SIZE_FILE_NAME, flush_directory
+from corbel.schemas import MEGABYTE
+from corbel.studios.models import Member
+from corbel.studios.service import set_logo
+from corbel.sync.writes import StudioWrite, begin_write
+
+# Bounds the memory that decoded images occupy in one worker.
+PROCESSING_LIMITER = CapacityLimiter(3)
+
+PROCESSORS = {OwnerType.STUDIO_LOGO: LOGO_PROCESSOR}
+
+
+async def store_upload(context: AppContext, member: Member, upload: MediaUpload) -> Media:
+    """Store `upload`. A known id returns the stored media unchanged."""
+    processor = PROCESSORS.get(upload.owner_type, PHOTO_PROCESSOR)
+    check_byte_count(upload.file.size or 0, processor.max_byte_count)
+    storage = context.media_storage
+    async with storage.create_staging_directory() as directory:
+        media = await to_thread.run_sync(
+            process_upload, processor, upload, directory, limiter=PROCESSING_LIMITER
+        )
+        media.studio_id = member.studio_id
+        async with context.session_factory.begin() as session:
+            write = await begin_write(session, member)
+            await check_owner(write, media)
+            if existing_media := await find_stored_media(write, media.id):
+                return existing_media
+            session.add(media)
+            await session.flush()
+            if media.owner_type == OwnerType.STUDIO_LOGO:
+                await set_logo(write, media.id)
+            await to_thread.run_sync(storage.publish_files, directory, media)
+    return media
+
+
+def check_byte_count(byte_count: int, max_byte_count: int) -> None:
+    if byte_count == 0:
+        raise InvalidInputError("empty_file", "file is empty")
+    if byte_count > max_byte_count:
+        detail = f"byte_count={byte_count} exceeds the limit of {max_byte_count // MEGABYTE} MB"
+        raise ContentTooLargeError("file_too_large", detail)
+
+
+def process_upload(processor: Processor, upload: MediaUpload, output_directory: Path) -> Media:
+    properties = processor.write_files(upload.file.file, output_directory)
+    flush_directory(output_directory)
+    path = output_directory / FULL_SIZE_FILE_NAME
+    with path.open("rb") as file:
+        sha256 = hashlib.file_digest(file, "sha256").hexdigest()
+    return Media(
+        id=upload.id,
+        owner_type=upload.owner_type,
+        owner_id=upload.owner_id,
+        mime=properties.mime,
+        width=properties.width,
+        height=properties.height,
+        byte_count=path.stat().st_size,
+        sha256=sha256,
+    )
+
+
+async def check_owner(write: StudioWrite, media: Media) -> None:
+    """Refuse an owner that is deleted or in another studio. An unknown owner arrives later."""
+    await write.reject_deleted_id(media.owner_id)
+    is_foreign_logo = (
+        media.owner_type == OwnerType.STUDIO_LOGO and media.owner_id != write.studio.id
+    )
+    if is_foreign_logo or await write.is_foreign_id(media.owner_id):
+        raise NotFoundError("not_found", f"ownerId={media.owner_id} does not exist")
+
+
+async def find_stored_media(write: StudioWrite, media_id: UUID) -> Media | None:
+    """Return the media with `media_id`, or None after freeing the id of deleted media."""
+    # The row lock waits for a cleanup job that is removing this id's files.
+    media = await write.session.get(Media, media_id, with_for_update=True)
+    if media is None:
+        return None
+    if media.studio_id != write.studio.id:
+        raise NotFoundError("not_found", f"media_id={media_id} does not exist")
+    if media.is_deleted:
+        await write.session.delete(media)
+        await write.session.flush()
+        return None
+    return media
+
+
+async def get_media(session: AsyncSession, studio_id: UUID, media_id: UUID) -> Media:
+    query = select(Media).filter_by(id=media_id, studio_id=studio_id, is_deleted=False)
+    media = await session.scalar(query)
+    if media is None:
+        raise NotFoundError("not_found", f"media_id={media_id} does not exist")
+    return media

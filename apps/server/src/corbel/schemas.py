@@ -1,0 +1,61 @@
+"""The base of every API schema, and the field types that features share."""
+
+from datetime import UTC, date, datetime, timedelta
+from typing import Annotated
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    field_validator,
+)
+from pydantic.alias_generators import to_camel
+
+MEGABYTE = 1024 * 1024
+MAX_UTC_OFFSET = timedelta(hours=14)
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class RequestModel(ApiModel):
+    """Base of request bodies."""
+
+    @field_validator("*")
+    @classmethod
+    def reject_nul_character(cls, value: object) -> object:
+        if isinstance(value, str) and "\0" in value:
+            raise ValueError("text contains a NUL character (U+0000)")
+        return value
+
+
+class ErrorRead(ApiModel):
+    code: str
+    detail: str
+
+
+def reject_future_date(value: date) -> date:
+    if value > (datetime.now(UTC) + MAX_UTC_OFFSET).date():
+        raise ValueError(f"date={value} is in the future in every time zone")
+    return value
+
+
+Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120)]
+ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=120)]
+LongText = Annotated[str, StringConstraints(max_length=4000)]
+CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), lt=date(2200, 1, 1))]
+ElapsedDate = Annotated[date, Field(ge=date(1900, 1, 1)), AfterValidator(reject_future_date)]
+Instant = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda value: value.astimezone(UTC)),
+]

@@ -1,0 +1,85 @@
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from babel.numbers import list_currencies
+from pydantic import MISSING, AfterValidator, StringConstraints, computed_field
+
+from corbel.media.schemas import build_remote_url
+from corbel.schemas import RequestModel
+from corbel.studios.models import MemberRole, Plan
+from corbel.sync.schemas import RecordChange, RecordRead
+
+CURRENCIES = list_currencies()
+TIME_ZONES = available_timezones()
+
+
+def validate_currency(currency: str) -> str:
+    if currency not in CURRENCIES:
+        raise ValueError(f"currency={currency!r} is not an ISO 4217 code")
+    return currency
+
+
+def validate_time_zone(time_zone: str) -> str:
+    if time_zone not in TIME_ZONES:
+        raise ValueError(f"timeZone={time_zone!r} is not an IANA time zone")
+    return time_zone
+
+
+StudioName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80)]
+Currency = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, to_upper=True, max_length=3),
+    AfterValidator(validate_currency),
+]
+TimeZone = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=64),
+    AfterValidator(validate_time_zone),
+]
+
+
+class StudioCreate(RequestModel):
+    id: UUID
+    name: StudioName
+    currency: Currency
+    time_zone: TimeZone
+
+
+class StudioFields(RequestModel):
+    name: StudioName | MISSING = MISSING
+    currency: Currency | MISSING = MISSING
+    time_zone: TimeZone | MISSING = MISSING
+
+
+class StudioUpdate(StudioFields):
+    logo_id: UUID | MISSING | None = MISSING
+    previous: StudioFields | None = None
+
+
+class StudioRead(RecordRead):
+    name: str
+    currency: str
+    time_zone: str
+    logo_id: UUID | None
+    plan: Plan
+
+    @computed_field
+    def logo_url(self) -> str | None:
+        return build_remote_url(self.logo_id) if self.logo_id else None
+
+
+class MemberRead(RecordRead):
+    studio_id: UUID
+    email: str
+    role: MemberRole
+
+
+class StudioChange(RecordChange):
+    type: Literal["studio"] = "studio"
+    record: StudioRead | None
+
+
+class MemberChange(RecordChange):
+    type: Literal["member"] = "member"
+    record: MemberRead | None

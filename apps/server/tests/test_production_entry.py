@@ -1,0 +1,58 @@
+import re
+
+import pytest
+from websockets.exceptions import InvalidStatus
+from websockets.sync.client import connect
+
+from corbel.settings import Settings, load_settings
+from dev.api_client import ApiClient
+from dev.production_sandbox import build_environment, run_production_entry, run_smtp_server
+from tests.factories import generate_email
+
+
+@pytest.fixture
+def environment(settings, tmp_path):
+    with run_smtp_server(tmp_path / "mail") as smtp_port:
+        yield build_environment(settings.database_url, settings.media_directory, smtp_port)
+
+
+def test_code_sent_over_smtp_signs_in(environment, tmp_path):
+    email = generate_email()
+
+    with run_production_entry(environment), ApiClient(environment["PUBLIC_URL"]) as client:
+        client.post_json("/auth/request-code", email=email)
+        code = re.search(r"\d{6}", (tmp_path / "mail" / email).read_text())[0]
+        session = client.post_json("/auth/verify", email=email, code=code)
+
+    assert session["email"] == email
+
+
+def test_logs_omit_share_tokens(environment, project, link_path, capfd):
+    url = environment["PUBLIC_URL"]
+
+    with run_production_entry(environment), ApiClient(url) as client:
+        client.get(link_path)
+        with pytest.raises(InvalidStatus), connect(url.replace("http", "ws") + link_path):
+            pass
+
+    log = "".join(capfd.readouterr())
+    assert "/c/[redacted]" in log
+    assert project["shareToken"] not in log
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", ""),
+        ("MEDIA_DIRECTORY", ""),
+        ("SECRET_KEY", "short"),
+        ("PUBLIC_URL", "http://corbel.example"),
+        ("SMTP_SECURITY", "ssl3"),
+    ],
+)
+def test_invalid_setting_stops_start_up_with_its_name(environment, monkeypatch, name, value):
+    for setting_name, setting_value in (environment | {name: value}).items():
+        monkeypatch.setenv(setting_name, setting_value)
+
+    with pytest.raises(SystemExit, match=name):
+        load_settings(Settings)
