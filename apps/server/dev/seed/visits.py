@@ -45,12 +45,12 @@ VISITS_BY_PROJECT = {
         DemoVisit(
             -4,
             "Back wall rebuilt in reclaimed brick. It stays exposed, with a clear sealer.",
-            ["brickwork-02", "brickwork-01"],
+            ["brickwork-01", "brickwork-02"],
         ),
     ],
     "Orchard Pavilion": [
         DemoVisit(
-            -21, "Roof formwork is ready for the engineer.", ["structure-02", "structure-01"]
+            -21, "Roof formwork is ready for the engineer.", ["structure-01", "structure-02"]
         ),
     ],
     "Garden Flat": [DemoVisit(-120, "Keys handed over.", ["finished-02"])],

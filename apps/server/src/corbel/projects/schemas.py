@@ -17,6 +17,8 @@ class ProjectCreate(RequestModel):
     client_name: ShortText
     site_address: SiteAddress | None = None
     status: ProjectStatus = ProjectStatus.ACTIVE
+    share_enabled: bool = True
+    show_fees_to_client: bool = False
 
 
 class ProjectFields(RequestModel):

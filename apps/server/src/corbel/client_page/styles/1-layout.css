@@ -1,24 +1,119 @@
-.container { width: 100%; max-width: 1120px; margin-inline: auto; padding-inline: 20px; }
-main { flex: 1; }
-.narrow { max-width: 720px; margin-inline: auto; }
-.masthead { border-bottom: 1px solid var(--border); }
-.brand { display: flex; align-items: center; gap: 12px; width: fit-content; min-height: 68px; padding-block: 8px; font-size: 1.0625rem; font-weight: 600; line-height: 1.2; text-decoration: none; }
+.container {
+  width: 100%;
+  max-width: 1120px;
+  margin-inline: auto;
+  padding-inline: 20px;
+}
+main {
+  flex: 1;
+}
+.narrow {
+  max-width: 720px;
+  margin-inline: auto;
+}
+.masthead {
+  border-bottom: 1px solid var(--border);
+}
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  width: fit-content;
+  min-height: 68px;
+  padding-block: 8px;
+  font-size: 1.0625rem;
+  font-weight: 600;
+  line-height: 1.2;
+  text-decoration: none;
+}
 /* Logos are drawn for paper, so they keep a white ground in dark mode. */
-.brand-logo { flex: none; width: auto; max-width: 40vw; height: 40px; padding: 2px; border-radius: 8px; background: #fff; object-fit: contain; }
-.back-link { display: flex; align-items: center; gap: 8px; width: fit-content; min-height: 48px; margin-block: 12px; font-weight: 500; text-decoration: none; }
-.project-heading { display: flex; flex-wrap: wrap; align-items: end; justify-content: space-between; gap: 16px 32px; margin-block: 32px 20px; }
-.project-heading p { margin-top: 6px; }
-.subpage-title { margin-bottom: 8px; }
-.cover { aspect-ratio: 3 / 2; overflow: hidden; border-radius: var(--radius); background: var(--muted); }
-.cover img { width: 100%; height: 100%; object-fit: cover; }
-.sections { display: grid; grid-template-columns: minmax(0, 720px); justify-content: center; gap: 36px 56px; margin-top: 36px; }
-section > h2 { margin-bottom: 14px; }
-.page-footer { display: flex; flex-wrap: wrap; align-items: center; gap: 0 8px; padding-block: 44px 28px; color: var(--muted-foreground); font-size: 0.75rem; }
-@media screen and (min-width: 900px) { .cover { aspect-ratio: 5 / 2; } }
+.brand-logo {
+  flex: none;
+  width: auto;
+  max-width: 40vw;
+  height: 40px;
+  padding: 2px;
+  border-radius: 8px;
+  background: #fff;
+  object-fit: contain;
+}
+.back-link {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  width: fit-content;
+  min-height: 48px;
+  margin-block: 12px;
+  font-weight: 500;
+  text-decoration: none;
+}
+.project-heading {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  justify-content: space-between;
+  gap: 16px 32px;
+  margin-block: 32px 20px;
+}
+.project-heading p {
+  margin-top: 6px;
+}
+.subpage-title {
+  margin-bottom: 8px;
+}
+.cover {
+  aspect-ratio: 3 / 2;
+  overflow: hidden;
+  border-radius: var(--radius);
+  background: var(--muted);
+}
+.cover img {
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+.sections {
+  display: grid;
+  grid-template-columns: minmax(0, 720px);
+  justify-content: center;
+  gap: 36px 56px;
+  margin-top: 36px;
+}
+section > h2 {
+  margin-bottom: 14px;
+}
+.page-footer {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 8px;
+  padding-block: 44px 28px;
+  color: var(--muted-foreground);
+  font-size: 0.75rem;
+}
+@media screen and (min-width: 900px) {
+  .cover {
+    aspect-ratio: 5 / 2;
+  }
+}
 @media print {
-  nav, .back-link, .button { display: none !important; }
-  body, .sections { display: block; }
-  section { margin-bottom: 32px; }
-  h2, h3 { break-after: avoid; }
-  .cover { aspect-ratio: 5 / 2; }
+  nav,
+  .back-link,
+  .button {
+    display: none !important;
+  }
+  body,
+  .sections {
+    display: block;
+  }
+  section {
+    margin-bottom: 32px;
+  }
+  h2,
+  h3 {
+    break-after: avoid;
+  }
+  .cover {
+    aspect-ratio: 5 / 2;
+  }
 }
