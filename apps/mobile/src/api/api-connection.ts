@@ -1,0 +1,139 @@
+import createClient, { type Client } from "openapi-fetch"
+
+import type { HttpResult } from "@/services/file-store"
+import type { Services } from "@/services/services"
+
+import { ApiError, findResponseError } from "./api-error"
+import type { paths } from "./schema"
+import type { OwnerType, VariantWidth } from "./types"
+
+const INACTIVITY_TIMEOUT_MS = 30_000
+
+export type ApiServices = Pick<Services, "apiUrl" | "clock" | "fileStore" | "network">
+
+export interface WriteRequest {
+  method: "POST" | "PATCH" | "DELETE"
+  path: string
+  body: object | null
+  idempotencyKey: string
+}
+
+export interface MediaUpload {
+  mediaId: string
+  ownerType: OwnerType
+  ownerId: string
+  path: string
+  onProgress: (fraction: number) => void
+}
+
+export interface RemoteImageSource {
+  uri: string
+  headers: Record<string, string>
+  cacheKey: string
+}
+
+type Transfer = (signal: AbortSignal, restartTimeout: () => void) => Promise<HttpResult>
+
+/** The API for one session token. Every call has a timeout and rejects with an `ApiError`. */
+export class ApiConnection {
+  readonly client: Client<paths>
+  readonly headers: Record<string, string>
+  private readonly activeControllers = new Set<AbortController>()
+  private isClosed = false
+
+  constructor(
+    private readonly services: ApiServices,
+    token: string | null,
+    private readonly onError?: (error: ApiError) => void,
+  ) {
+    this.headers = token ? { Authorization: `Bearer ${token}` } : {}
+    this.client = createClient<paths>({
+      baseUrl: services.apiUrl,
+      headers: this.headers,
+      fetch: (request) => this.sendRequest(request),
+    })
+  }
+
+  async sendWrite({ method, path, body, idempotencyKey }: WriteRequest): Promise<void> {
+    const headers = {
+      ...this.headers,
+      "Content-Type": "application/json",
+      "Idempotency-Key": idempotencyKey,
+    }
+    const init = { method, headers, body: body ? JSON.stringify(body) : undefined }
+    await this.sendRequest(new Request(this.services.apiUrl + path, init))
+  }
+
+  async uploadMedia({ mediaId, ownerType, ownerId, path, onProgress }: MediaUpload): Promise<void> {
+    await this.runTransfer((signal, restartTimeout) =>
+      this.services.fileStore.uploadFile(path, {
+        url: `${this.services.apiUrl}/media`,
+        headers: this.headers,
+        fields: { id: mediaId, ownerType, ownerId },
+        signal,
+        onProgress(fraction) {
+          restartTimeout()
+          onProgress(fraction)
+        },
+      }),
+    )
+  }
+
+  /** Without `width`, the source is the full-size file. */
+  getImageSource(mediaId: string, width?: VariantWidth): RemoteImageSource {
+    return {
+      uri: `${this.services.apiUrl}/media/${mediaId}${width ? `?width=${width}` : ""}`,
+      headers: this.headers,
+      cacheKey: `${mediaId}-${width ?? "full"}`,
+    }
+  }
+
+  /** Aborts the requests in flight and refuses later ones. */
+  close(): void {
+    this.isClosed = true
+    this.activeControllers.forEach((controller) => controller.abort())
+  }
+
+  private async sendRequest(request: Request): Promise<Response> {
+    const { status, body } = await this.runTransfer(async (signal) => {
+      const response = await this.services.network.fetch(request, { signal })
+      return { status: response.status, headers: response.headers, body: await response.text() }
+    })
+    return new Response(body || null, { status })
+  }
+
+  private async runTransfer(transfer: Transfer): Promise<HttpResult> {
+    if (this.isClosed) throw new ApiError("offline", "offline")
+    const controller = new AbortController()
+    const startTimeout = (): (() => void) =>
+      this.services.clock.startTimer(INACTIVITY_TIMEOUT_MS, () => controller.abort())
+    let cancelTimeout = startTimeout()
+    this.activeControllers.add(controller)
+
+    let error: ApiError | null
+    try {
+      const result = await transfer(controller.signal, () => {
+        cancelTimeout()
+        cancelTimeout = startTimeout()
+      })
+      error = findResponseError(result)
+      if (!error) return result
+    } catch {
+      // Expo's network errors and aborts share one type, so only the signal tells them apart.
+      const isTimeout = controller.signal.aborted && !this.isClosed
+      error = isTimeout ? new ApiError("transient", "timeout") : new ApiError("offline", "offline")
+    } finally {
+      cancelTimeout()
+      this.activeControllers.delete(controller)
+    }
+    if (!this.isClosed) this.onError?.(error)
+    throw error
+  }
+}
+
+/** Returns the body of a `client` call. An error response has already rejected. */
+export async function readBody<Body>(call: Promise<{ data?: Body }>): Promise<Body> {
+  const { data } = await call
+  if (data === undefined) throw new ApiError("transient", "server_error")
+  return data
+}

@@ -1,0 +1,75 @@
+import { cva } from "class-variance-authority"
+import type { ReactNode } from "react"
+import { ActivityIndicator } from "react-native"
+
+import { mergeClasses } from "@/lib/class-names"
+import { type ColorToken, useColors } from "@/theme/theme"
+
+import { type Glyph, Icon } from "./icon"
+import { Text } from "./text"
+import { Touchable, type TouchableProps } from "./touchable"
+
+type Variant = "primary" | "secondary" | "ghost" | "destructive"
+
+const CONTENT_COLORS: Record<Variant, ColorToken> = {
+  primary: "background",
+  secondary: "foreground",
+  ghost: "foreground",
+  destructive: "destructive",
+}
+
+const getButtonClasses = cva("flex-row items-center justify-center gap-2 rounded-[26px] py-2", {
+  variants: {
+    variant: {
+      primary: "bg-foreground",
+      secondary: "bg-muted",
+      ghost: "",
+      destructive: "bg-destructive-surface",
+    },
+    size: { regular: "min-h-[52px] px-5", compact: "min-h-10 px-4" },
+  },
+})
+
+interface Props extends Omit<TouchableProps, "children"> {
+  label: string
+  glyph?: Glyph
+  variant?: Variant
+  size?: "regular" | "compact"
+  isBusy?: boolean
+}
+
+export function Button({
+  label,
+  glyph,
+  variant = "primary",
+  size = "regular",
+  isBusy = false,
+  disabled,
+  className,
+  ...props
+}: Props): ReactNode {
+  const colors = useColors()
+  const color = disabled ? "muted-foreground" : CONTENT_COLORS[variant]
+  const shownVariant = disabled && variant !== "ghost" ? "secondary" : variant
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      hitSlop={size === "compact" ? 4 : 0}
+      className={mergeClasses(getButtonClasses({ variant: shownVariant, size }), className)}
+      {...props}
+    >
+      {isBusy && <ActivityIndicator color={colors[color]} />}
+      {glyph && !isBusy && <Icon glyph={glyph} color={color} size={size === "compact" ? 16 : 20} />}
+      <Text
+        variant={size === "compact" ? "label" : "strong"}
+        numberOfLines={2}
+        className="shrink text-center"
+        style={{ color: colors[color] }}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  )
+}

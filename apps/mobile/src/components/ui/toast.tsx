@@ -1,0 +1,38 @@
+import { type ReactNode, useEffect } from "react"
+import { AccessibilityInfo, View } from "react-native"
+import { create } from "zustand"
+
+import { Text } from "./text"
+
+const TOAST_DURATION_MS = 3_500
+
+const useToastStore = create<{ toast: { message: string } | null }>(() => ({ toast: null }))
+
+export function showToast(message: string): void {
+  useToastStore.setState({ toast: { message } })
+  AccessibilityInfo.announceForAccessibility(message)
+}
+
+export function Toast({ bottomOffset }: { bottomOffset: number }): ReactNode {
+  const toast = useToastStore((state) => state.toast)
+
+  useEffect(() => {
+    if (!toast) return
+    const timer = setTimeout(() => useToastStore.setState({ toast: null }), TOAST_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [toast])
+
+  if (!toast) return null
+  return (
+    <View
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: bottomOffset, pointerEvents: "none" }}
+    >
+      <View role="status" className="rounded-3xl bg-foreground px-5 py-3">
+        <Text variant="label" className="text-center text-background">
+          {toast.message}
+        </Text>
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,106 @@
+import Trash from "lucide-react-native/icons/trash"
+import { type ReactNode, useState } from "react"
+import { Controller } from "react-hook-form"
+import { View } from "react-native"
+
+import { FormBody } from "@/components/form/form-body"
+import { FormTextField } from "@/components/form/form-text-field"
+import { LeaveDialog } from "@/components/form/leave-guard"
+import { Screen } from "@/components/layout/screen"
+import { ScreenHeader } from "@/components/layout/screen-header"
+import { Button } from "@/components/ui/button"
+import { Chips } from "@/components/ui/chips"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { ListRow } from "@/components/ui/list-row"
+import { Text } from "@/components/ui/text"
+import { useRecord } from "@/features/workspace/use-records"
+import type { ScreenProps } from "@/lib/routes"
+
+import { PROJECT_STATUSES } from "./project-rules"
+import { useProjectForm } from "./use-project-form"
+
+export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactNode {
+  // Edits are compared with the project as it was when the form opened.
+  const [original] = useState(useRecord("project", route.params.projectId))
+  const { form, guard, save, deleteAndLeave } = useProjectForm(
+    original,
+    route.params.isForVisit ?? false,
+  )
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
+  return (
+    <Screen>
+      <ScreenHeader leading="close" title={original ? "Edit project" : "New project"} />
+      <FormBody
+        errorMessage={save.errorMessage}
+        footer={
+          <Button
+            label={original ? "Save changes" : "Create project"}
+            isBusy={save.isPending}
+            onPress={() => save.run()}
+          />
+        }
+      >
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Project name"
+          autoCapitalize="words"
+          autoFocus={!original}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("clientName")}
+        />
+        <FormTextField
+          control={form.control}
+          name="clientName"
+          label="Client name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("siteAddress")}
+        />
+        <FormTextField
+          control={form.control}
+          name="siteAddress"
+          label="Site address"
+          isOptional
+          multiline
+        />
+        <View className="gap-2">
+          <Text variant="label">Status</Text>
+          <Controller
+            control={form.control}
+            name="status"
+            render={({ field }) => (
+              <Chips
+                label="Status"
+                choices={PROJECT_STATUSES}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </View>
+        {original && (
+          <ListRow
+            title="Delete project"
+            glyph={Trash}
+            isDestructive
+            className="mt-2 border-t"
+            onPress={() => setIsConfirmingDelete(true)}
+          />
+        )}
+      </FormBody>
+      <LeaveDialog guard={guard} />
+      {original && isConfirmingDelete && (
+        <ConfirmDialog
+          title={`Delete ${original.name}?`}
+          message="Its visits, photos, drawings, approvals, snags and fees are deleted for the whole studio, and the client's link stops working. This can't be undone."
+          confirmLabel="Delete"
+          onConfirm={() => deleteAndLeave(original)}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </Screen>
+  )
+}

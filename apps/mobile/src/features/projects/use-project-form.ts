@@ -1,0 +1,53 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { StackActions, useNavigation } from "@react-navigation/native"
+import { useForm, type UseFormReturn } from "react-hook-form"
+
+import { type LeaveGuard, useLeaveGuard } from "@/components/form/leave-guard"
+import { useWorkspace } from "@/features/workspace/workspace-context"
+import { type Action, useAction } from "@/lib/use-action"
+import { useServices } from "@/services/services-context"
+
+import { buildShowProjectAction } from "./project-navigation"
+import { type Project, projectFormSchema, type ProjectFormValues } from "./project-rules"
+import { createProject, deleteProject, updateProject } from "./project-writes"
+
+interface ProjectForm {
+  form: UseFormReturn<ProjectFormValues>
+  guard: LeaveGuard
+  save: Action
+  deleteAndLeave: (project: Project) => Promise<void>
+}
+
+export function useProjectForm(original: Project | null, isForVisit: boolean): ProjectForm {
+  const navigation = useNavigation()
+  const { haptics, idGenerator } = useServices()
+  const workspace = useWorkspace()
+  const form = useForm({
+    resolver: zodResolver(projectFormSchema),
+    defaultValues: {
+      name: original?.name ?? "",
+      clientName: original?.clientName ?? "",
+      siteAddress: original?.siteAddress ?? "",
+      status: original?.status ?? "active",
+    },
+  })
+  const guard = useLeaveGuard(form.formState.isDirty)
+
+  async function saveAndLeave(values: ProjectFormValues): Promise<void> {
+    const projectId = original?.id ?? idGenerator.generateRecordId()
+    if (original) await updateProject(workspace, original, values)
+    else await createProject(workspace, projectId, values)
+    haptics.confirmSave()
+    guard.allowLeaving()
+    if (original || isForVisit) navigation.goBack()
+    else navigation.dispatch(buildShowProjectAction(projectId))
+  }
+
+  async function deleteAndLeave(project: Project): Promise<void> {
+    await deleteProject(workspace, project)
+    guard.allowLeaving()
+    navigation.dispatch(StackActions.popToTop())
+  }
+
+  return { form, guard, save: useAction(() => form.handleSubmit(saveAndLeave)()), deleteAndLeave }
+}

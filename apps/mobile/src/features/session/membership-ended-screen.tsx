@@ -1,0 +1,28 @@
+import CloudOff from "lucide-react-native/icons/cloud-off"
+import type { ReactNode } from "react"
+
+import { MessageScreen } from "@/components/layout/message-screen"
+import { Banner } from "@/components/ui/banner"
+import { Button } from "@/components/ui/button"
+
+import { useSessionManager } from "./session-context"
+
+export function MembershipEndedScreen({ unsyncedTitles }: { unsyncedTitles: string[] }): ReactNode {
+  const manager = useSessionManager()
+  return (
+    <MessageScreen
+      title="You're no longer in this studio"
+      message="Its projects and photos have been removed from this phone."
+    >
+      {unsyncedTitles.length > 0 && (
+        <Banner
+          tone="warning"
+          glyph={CloudOff}
+          message={["These never synced:", ...unsyncedTitles].join("\n")}
+          className="mb-4 self-stretch"
+        />
+      )}
+      <Button label="Back to sign-in" onPress={() => manager.restoreSession()} />
+    </MessageScreen>
+  )
+}

@@ -1,0 +1,95 @@
+import { findLatestCode, readMail } from "@testing/sandbox"
+import { StudioClient } from "@testing/studio-client"
+import { TestPhone } from "@tests/phone/test-phone"
+import { saveVisit, waitUntilIdle, waitUntilSynced } from "@tests/sync-driver"
+import { waitUntil } from "@tests/wait"
+
+import { SessionManager } from "./session-manager"
+
+async function signIn(manager, { email }) {
+  await manager.requestCode(email)
+  await manager.verifyCode(email, findLatestCode(await readMail(email)))
+  const { workspace } = manager.store.getState()
+  await workspace.engine.pullChanges()
+  return workspace
+}
+
+async function setUpSession() {
+  const owner = await StudioClient.createOwner()
+  const project = await owner.createProject()
+  const phone = new TestPhone()
+  const manager = new SessionManager(phone.createServices())
+  return { owner, project, phone, manager, workspace: await signIn(manager, owner) }
+}
+
+async function signOutWithQueuedVisit(context) {
+  context.phone.network.setOnline(false)
+  await saveVisit(context, { note: "Unsynced", photoCount: 1 })
+  await context.manager.signOut()
+  context.phone.network.setOnline(true)
+}
+
+test("unsynced work is sent at the member's next sign-in", async () => {
+  const context = await setUpSession()
+  await signOutWithQueuedVisit(context)
+
+  await waitUntilSynced(await signIn(context.manager, context.owner))
+
+  expect(await context.owner.listRecords("visit")).toMatchObject([{ note: "Unsynced" }])
+})
+
+test("unsynced work neither shows nor uploads under another account", async () => {
+  const context = await setUpSession()
+  await signOutWithQueuedVisit(context)
+
+  const workspace = await signIn(context.manager, await StudioClient.createOwner())
+  await waitUntilIdle(workspace)
+
+  expect(workspace.view.listRecords("visit")).toEqual([])
+  expect(context.phone.network.countRequests("POST /media")).toBe(0)
+})
+
+test("an interrupted download after signing in again deletes nothing", async () => {
+  const { owner, project, phone, manager } = await setUpSession()
+  const visit = await owner.createVisit(project)
+  await manager.signOut()
+  phone.network.dropNextResponse("GET /sync")
+  const workspace = await signIn(manager, owner)
+
+  phone.network.setOnline(true)
+  await waitUntilIdle(workspace)
+
+  expect(phone.network.requests.filter((route) => route.startsWith("DELETE"))).toEqual([
+    "DELETE /auth/session",
+  ])
+  expect(workspace.view.listRecords("visit")).toMatchObject([visit])
+})
+
+describe("when the membership has ended", () => {
+  async function endMembership() {
+    const context = await setUpSession()
+    const { phone, manager } = context
+    phone.network.setOnline(false)
+    await saveVisit(context, { date: "2020-03-04", photoCount: 1 })
+    const init = { status: 401, headers: { "X-Corbel-Api": "1" } }
+    phone.network.interceptRequests("GET /sync", () =>
+      Response.json({ code: "membership_ended" }, init),
+    )
+    phone.network.setOnline(true)
+    await waitUntil(() => manager.store.getState().status === "membershipEnded")
+    return context
+  }
+
+  test("the app says what never synced", async () => {
+    const { manager } = await endMembership()
+
+    expect(manager.store.getState().unsyncedTitles).toEqual(["Visit on 4 Mar 2020"])
+  })
+
+  test("the studio's data leaves the phone", async () => {
+    const { phone, owner } = await endMembership()
+
+    expect([...phone.storage.values.keys()]).toEqual([])
+    expect(await phone.fileStore.listFiles(`uploads/${owner.memberId}`)).toEqual([])
+  })
+})

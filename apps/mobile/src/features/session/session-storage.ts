@@ -1,0 +1,47 @@
+import type { Services } from "@/services/services"
+import { STORAGE_PREFIX, throwStorageError } from "@/sync/member-storage"
+import type { Membership } from "@/sync/workspace"
+
+const PROFILE_KEY = `${STORAGE_PREFIX}profile`
+
+export interface StoredSession {
+  token: string
+  email: string
+  membership: Membership | null
+}
+
+type SessionServices = Pick<Services, "storage" | "tokenStore">
+
+/** Rejects if storage is unreadable, which must not be mistaken for being signed out. */
+export async function readSession({
+  storage,
+  tokenStore,
+}: SessionServices): Promise<StoredSession | null> {
+  const profileJson = await storage.getItem(PROFILE_KEY)
+  if (profileJson === null) {
+    // The iOS keychain keeps a token from an earlier installation.
+    await tokenStore.removeToken()
+    return null
+  }
+  const token = await tokenStore.readToken()
+  return token ? { ...(JSON.parse(profileJson) as Omit<StoredSession, "token">), token } : null
+}
+
+export async function writeSession(
+  { storage, tokenStore }: SessionServices,
+  { token, ...profile }: StoredSession,
+): Promise<void> {
+  try {
+    // In this order, no interruption can pair one account's token with another's profile.
+    await storage.removeItem(PROFILE_KEY)
+    await tokenStore.writeToken(token)
+    await storage.setItem(PROFILE_KEY, JSON.stringify(profile))
+  } catch (error) {
+    throwStorageError(error)
+  }
+}
+
+export async function removeSession({ storage, tokenStore }: SessionServices): Promise<void> {
+  await storage.removeItem(PROFILE_KEY).catch(throwStorageError)
+  await tokenStore.removeToken().catch(throwStorageError)
+}

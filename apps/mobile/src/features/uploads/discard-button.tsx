@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from "react"
+
+import { Button } from "@/components/ui/button"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { useWorkspace } from "@/features/workspace/workspace-context"
+import { formatCount } from "@/lib/text"
+import type { Operation } from "@/sync/operation"
+
+export function DiscardButton({ operation }: { operation: Operation }): ReactNode {
+  const { recovery } = useWorkspace()
+  const [isConfirming, setIsConfirming] = useState(false)
+  return (
+    <>
+      <Button
+        label="Discard"
+        variant="secondary"
+        size="compact"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={
+            operation.kind === "create" ? `Discard ${operation.title}?` : "Discard this change?"
+          }
+          message={describeLoss(operation, recovery.listDiscardedDependants(operation))}
+          confirmLabel="Discard"
+          cancelLabel="Keep it"
+          onConfirm={() => recovery.discardOperation(operation.id)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  )
+}
+
+function describeLoss(operation: Operation, dependants: Operation[]): string {
+  const fileCount = [operation, ...dependants].flatMap(({ files }) => files).length
+  const sentences = [
+    operation.kind === "create"
+      ? "It hasn't synced, so it's gone for good."
+      : `${operation.title} goes back to its last synced version.`,
+    dependants.length > 0 &&
+      `These go with it: ${[...new Set(dependants.map(({ title }) => title))].join(", ")}.`,
+    fileCount > 0 &&
+      `${formatCount(fileCount, "photo or file is", "photos or files are")} removed from Corbel.`,
+  ]
+  return sentences.filter(Boolean).join(" ")
+}

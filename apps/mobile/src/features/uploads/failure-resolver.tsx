@@ -1,0 +1,24 @@
+import type { ComponentType, ReactNode } from "react"
+
+import { useWorkspace } from "@/features/workspace/workspace-context"
+
+import { ConflictResolver } from "./conflict-resolver"
+import { DeletedRecordResolver } from "./deleted-record-resolver"
+import { ExcessPhotosResolver } from "./excess-photos-resolver"
+import { FailureActions, type ResolverProps } from "./failure-actions"
+import { FileResolver } from "./file-resolver"
+
+/** The failure codes that have better remedies than Retry. */
+const RESOLVERS: Record<string, ComponentType<ResolverProps>> = {
+  edit_conflict: ConflictResolver,
+  record_deleted: DeletedRecordResolver,
+  too_many_photos: ExcessPhotosResolver,
+}
+
+export function FailureResolver({ operation, failure }: ResolverProps): ReactNode {
+  const { recovery } = useWorkspace()
+  const Resolver = failure.mediaId ? FileResolver : RESOLVERS[failure.code]
+  if (Resolver) return <Resolver operation={operation} failure={failure} />
+  const retry = { label: "Retry", apply: () => recovery.retryOperation(operation.id) }
+  return <FailureActions operation={operation} message={failure.message} remedies={[retry]} />
+}

@@ -1,0 +1,74 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import Clock from "lucide-react-native/icons/clock"
+import Eye from "lucide-react-native/icons/eye"
+import Pencil from "lucide-react-native/icons/pencil"
+import Plus from "lucide-react-native/icons/plus"
+import Trash from "lucide-react-native/icons/trash"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { Badge } from "@/components/ui/badge"
+import { Banner } from "@/components/ui/banner"
+import { Icon } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+import { MediaImage } from "@/features/photos/media-image"
+import { useRecords } from "@/features/workspace/use-records"
+import type { Operation } from "@/sync/operation"
+
+import { DiscardButton } from "./discard-button"
+import { FailureResolver } from "./failure-resolver"
+import { UploadProgress } from "./upload-progress"
+
+const GLYPHS = { create: Plus, update: Pencil, action: Pencil, delete: Trash }
+
+export function UploadRow({ operation }: { operation: Operation }): ReactNode {
+  const { title, changeLabel, clientNotice, failure, fields, referenceIds } = operation
+  const projects = useRecords("project")
+  const [project] = referenceIds.flatMap((id) =>
+    projects.filter((candidate) => candidate.id === id),
+  )
+  const photo = operation.files.find(({ displayName }) => !displayName)
+  const typedText = fields.note ?? fields.description
+  return (
+    <View className="gap-3 border-b border-border py-4">
+      <View className="flex-row items-center gap-3">
+        {photo ? (
+          <MediaImage mediaId={photo.mediaId} width={400} className="h-14 w-14 rounded-xl" />
+        ) : (
+          <View className="h-14 w-14 items-center justify-center rounded-xl bg-muted">
+            <Icon glyph={GLYPHS[operation.kind]} />
+          </View>
+        )}
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="strong" numberOfLines={2} className="shrink">
+              {title}
+            </Text>
+            {failure ? (
+              <Badge tone="destructive" glyph={CircleAlert} label="Failed" />
+            ) : (
+              <Badge tone="warning" glyph={Clock} label="Pending" />
+            )}
+          </View>
+          <Text variant="secondary" numberOfLines={2}>
+            {project ? `${changeLabel} · ${project.name}` : changeLabel}
+          </Text>
+        </View>
+      </View>
+      {failure?.code === "record_deleted" && typeof typedText === "string" && typedText !== "" && (
+        <Text selectable>{typedText}</Text>
+      )}
+      {clientNotice !== undefined && <Banner tone="warning" glyph={Eye} message={clientNotice} />}
+      {failure ? (
+        <FailureResolver operation={operation} failure={failure} />
+      ) : (
+        <View className="flex-row items-center gap-4">
+          <View className="flex-1">
+            <UploadProgress operation={operation} />
+          </View>
+          <DiscardButton operation={operation} />
+        </View>
+      )}
+    </View>
+  )
+}

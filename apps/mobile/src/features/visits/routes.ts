@@ -1,0 +1,22 @@
+import type { RouteDefinition } from "@/lib/routes"
+
+import { EditVisitScreen } from "./edit-visit-screen"
+import { QuickVisitScreen } from "./quick-visit-screen"
+import { VisitScreen } from "./visit-screen"
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      /** `openProjectId` is the project on screen when Quick visit was opened. */
+      QuickVisit: { openProjectId?: string }
+      Visit: { visitId: string }
+      EditVisit: { visitId: string }
+    }
+  }
+}
+
+export const visitRoutes: RouteDefinition[] = [
+  { name: "QuickVisit", component: QuickVisitScreen, presentation: "modal" },
+  { name: "Visit", component: VisitScreen, presentation: "card" },
+  { name: "EditVisit", component: EditVisitScreen, presentation: "modal" },
+]

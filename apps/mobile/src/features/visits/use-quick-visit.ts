@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native"
+import { type UseFormReturn, useWatch } from "react-hook-form"
+
+import { type LeaveGuard, useLeaveGuard } from "@/components/form/leave-guard"
+import { type PhotoFieldState, usePhotoField } from "@/features/photos/use-photo-field"
+import { buildShowProjectAction } from "@/features/projects/project-navigation"
+import { type ProjectSummary, useProjectSummaries } from "@/features/projects/project-summaries"
+import { useDraftForm } from "@/features/workspace/use-draft-form"
+import { useWorkspace } from "@/features/workspace/workspace-context"
+import { getToday } from "@/lib/dates"
+import { UserFacingError } from "@/lib/errors"
+import { type Action, useAction } from "@/lib/use-action"
+import { useServices } from "@/services/services-context"
+
+import type { Filing } from "./automatic-filing"
+import {
+  checkVisitContent,
+  hasVisitContent,
+  MAX_VISIT_PHOTO_COUNT,
+  QUICK_VISIT_DRAFT,
+  visitFormSchema,
+  type VisitFormValues,
+} from "./visit-rules"
+import { createVisit } from "./visit-writes"
+
+interface QuickVisit {
+  form: UseFormReturn<VisitFormValues>
+  photos: PhotoFieldState
+  /** Undefined if the chosen project has been deleted. */
+  project: ProjectSummary | undefined
+  guard: LeaveGuard
+  save: Action
+  discardDraft: () => Promise<void>
+}
+
+export function useQuickVisit(filing: Filing): QuickVisit {
+  const navigation = useNavigation()
+  const { haptics } = useServices()
+  const workspace = useWorkspace()
+  const { drafts } = workspace
+  const { form, hasContent } = useDraftForm({
+    draftName: QUICK_VISIT_DRAFT,
+    schema: visitFormSchema,
+    initialValues: {
+      projectId: filing.projectId,
+      note: "",
+      date: getToday(),
+      visibleToClient: true,
+      removePhotoIds: [],
+    },
+    shouldKeepDraft: hasVisitContent,
+  })
+  const photos = usePhotoField({
+    draftName: QUICK_VISIT_DRAFT,
+    ownerType: "visit",
+    maxPhotoCount: MAX_VISIT_PHOTO_COUNT,
+  })
+  const projectId = useWatch({ control: form.control, name: "projectId" })
+  const project = useProjectSummaries().find(({ id }) => id === projectId)
+  const guard = useLeaveGuard(hasContent || photos.isAdding)
+
+  async function saveAndLeave(values: VisitFormValues): Promise<void> {
+    if (!project) throw new UserFacingError("That project was deleted. Choose another one.")
+    const draft = drafts.getDraft(QUICK_VISIT_DRAFT)
+    checkVisitContent(values.note, draft.files.length)
+    await createVisit(workspace, values, draft)
+    haptics.confirmSave()
+    guard.allowLeaving()
+    navigation.dispatch(buildShowProjectAction(project.id))
+  }
+
+  return {
+    form,
+    photos,
+    project,
+    guard,
+    save: useAction(() => form.handleSubmit(saveAndLeave)()),
+    discardDraft: () => drafts.removeDraft(QUICK_VISIT_DRAFT),
+  }
+}

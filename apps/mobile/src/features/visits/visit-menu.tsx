@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native"
+import Ellipsis from "lucide-react-native/icons/ellipsis"
+import FolderInput from "lucide-react-native/icons/folder-input"
+import Trash from "lucide-react-native/icons/trash"
+import { type ReactNode, useState } from "react"
+
+import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { IconButton } from "@/components/ui/icon-button"
+import { ProjectSheet } from "@/features/projects/project-sheet"
+import { useRecord } from "@/features/workspace/use-records"
+import { useWorkspace } from "@/features/workspace/workspace-context"
+import { formatCount } from "@/lib/text"
+
+import type { Visit } from "./visit-rules"
+import { deleteVisit, updateVisit, visitCollection } from "./visit-writes"
+
+export function VisitMenu({ visit }: { visit: Visit }): ReactNode {
+  const navigation = useNavigation()
+  const workspace = useWorkspace()
+  const [overlay, setOverlay] = useState<"menu" | "move" | "delete" | null>(null)
+  const [destinationId, setDestinationId] = useState<string | null>(null)
+  const destination = useRecord("project", destinationId)
+  const closeOverlay = (): void => setOverlay(null)
+  const photoCount = visit.photoIds.length
+
+  const actions: SheetAction[] = [
+    { title: "Move to another project", glyph: FolderInput, onPress: () => setOverlay("move") },
+    {
+      title: "Delete visit",
+      glyph: Trash,
+      isDestructive: true,
+      onPress: () => setOverlay("delete"),
+    },
+  ]
+
+  return (
+    <>
+      <IconButton glyph={Ellipsis} label="Visit options" onPress={() => setOverlay("menu")} />
+      {overlay === "menu" && (
+        <ActionSheet
+          title={visitCollection.getTitle(visit)}
+          actions={actions}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === "move" && (
+        <ProjectSheet
+          title="Move to"
+          selectedProjectId={null}
+          isOffered={({ id, status }) => id !== visit.projectId && status !== "archived"}
+          onSelect={setDestinationId}
+          onClose={closeOverlay}
+        />
+      )}
+      {destination && (
+        <ConfirmDialog
+          title={`Move to ${destination.name}?`}
+          message={
+            visit.visibleToClient
+              ? `${destination.clientName} will see this visit on their link.`
+              : "The visit stays hidden from the client."
+          }
+          confirmLabel="Move visit"
+          isDestructive={false}
+          onConfirm={() => updateVisit(workspace, visit, { projectId: destination.id })}
+          onClose={() => setDestinationId(null)}
+        />
+      )}
+      {overlay === "delete" && (
+        <ConfirmDialog
+          title="Delete this visit?"
+          message={`${photoCount > 0 ? `The visit and its ${formatCount(photoCount, "photo")} are` : "The visit is"} deleted for the studio and the client. This can't be undone.`}
+          confirmLabel="Delete"
+          onConfirm={async () => {
+            await deleteVisit(workspace, visit)
+            navigation.goBack()
+          }}
+          onClose={closeOverlay}
+        />
+      )}
+    </>
+  )
+}

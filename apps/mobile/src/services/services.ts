@@ -1,0 +1,33 @@
+import type { Clock } from "./clock"
+import type { DatePicker } from "./date-picker"
+import type { FileStore } from "./file-store"
+import type { Haptics } from "./haptics"
+import type { IdGenerator } from "./id-generator"
+import type { ImageCache } from "./image-cache"
+import type { ImageCompressor } from "./image-compressor"
+import type { KeyValueStorage } from "./key-value-storage"
+import type { Launcher } from "./launcher"
+import type { Locale } from "./locale"
+import type { Network } from "./network"
+import type { PhotoPicker } from "./photo-picker"
+import type { Sharing } from "./sharing"
+import type { TokenStore } from "./token-store"
+
+/** Everything that the app takes from its host. An entry point passes it to `<App>`. */
+export interface Services {
+  apiUrl: string
+  clock: Clock
+  datePicker: DatePicker
+  fileStore: FileStore
+  haptics: Haptics
+  idGenerator: IdGenerator
+  imageCache: ImageCache
+  imageCompressor: ImageCompressor
+  launcher: Launcher
+  locale: Locale
+  network: Network
+  photoPicker: PhotoPicker
+  sharing: Sharing
+  storage: KeyValueStorage
+  tokenStore: TokenStore
+}

@@ -1,0 +1,5 @@
+import { startSandbox } from "../../../../testing/sandbox"
+
+export default async function startServer() {
+  globalThis.stopSandbox = await startSandbox()
+}
