@@ -1,0 +1,1 @@
+export { startSandbox as default } from "../testing/sandbox"

@@ -1,0 +1,62 @@
+import { type Driver, getDemoPhotoPath } from "../driver"
+
+const PHOTO_NAMES = [
+  "visit-finished-01",
+  "visit-finished-02",
+  "visit-finished-03",
+  "visit-plaster-01",
+]
+
+export async function runScenario(driver: Driver): Promise<void> {
+  await driver.signIn()
+  await driver.waitForText("Courtyard House")
+  await driver.captureScreen("projects")
+  await driver.pressControl("Menu")
+  await driver.captureScreen("drawer")
+  await driver.pressControl("Projects")
+
+  await driver.pressControl(/^Courtyard House/)
+  await driver.captureScreen("visits")
+  await driver.pressControl("Share link")
+  await driver.captureScreen("share-link")
+  await driver.pressControl(/Regenerate link/)
+  await driver.captureScreen("share-link-regenerate")
+  await driver.pressControl("Cancel")
+  await driver.pressControl("Close")
+
+  await driver.pressControl(/Island top fitted/)
+  await driver.captureScreen("visit")
+  await driver.pressControl("Photo 2 of 4")
+  await driver.captureScreen("photo-viewer")
+  await driver.pressControl("Close")
+  await driver.pressControl("Edit visit")
+  await driver.captureScreen("visit-edit")
+  await driver.pressControl("Close")
+  await driver.pressControl("Visit options")
+  await driver.captureScreen("visit-menu")
+  await driver.pressControl("Move to another project")
+  await driver.captureScreen("visit-move")
+  await driver.pressControl("Close")
+  await driver.pressControl("Back")
+
+  await driver.pressControl("Quick visit")
+  await driver.chooseFiles("Gallery", PHOTO_NAMES.map(getDemoPhotoPath))
+  await driver.waitForText("4 of 20")
+  await driver.fillField("Note", "Pendants are live. Final clean on Thursday.")
+  await driver.captureScreen("quick-visit")
+  await driver.pressControl("Close")
+  await driver.captureScreen("quick-visit-leave")
+  await driver.pressControl("Keep editing")
+  await driver.setOffline(true)
+  await driver.pressControl("Save to Courtyard House")
+  await driver.captureScreen("visits-offline")
+
+  await driver.page.context().clearPermissions()
+  await driver.page.context().grantPermissions([])
+  await driver.pressControl("Quick visit")
+  await driver.captureScreen("quick-visit-camera-denied")
+  await driver.pressControl("Close")
+  await driver.pressControl("Project options")
+  await driver.pressControl("Edit project")
+  await driver.captureScreen("project-edit")
+}
