@@ -1,5 +1,6 @@
 import { systemClock } from "./clock"
 import { deviceDatePicker } from "./date-picker"
+import { deviceDocumentPicker } from "./document-picker"
 import { deviceFileStore } from "./file-store"
 import { deviceHaptics } from "./haptics"
 import { deviceIdGenerator } from "./id-generator"
@@ -13,12 +14,15 @@ import { devicePhotoPicker } from "./photo-picker"
 import type { Services } from "./services"
 import { deviceSharing } from "./sharing"
 import { deviceTokenStore } from "./token-store"
+import { deviceViewCapture } from "./view-capture"
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    billing: null,
     clock: systemClock,
     datePicker: deviceDatePicker,
+    documentPicker: deviceDocumentPicker,
     fileStore: deviceFileStore,
     haptics: deviceHaptics,
     idGenerator: deviceIdGenerator,
@@ -31,5 +35,6 @@ export function createDeviceServices(apiUrl: string): Services {
     sharing: deviceSharing,
     storage: deviceStorage,
     tokenStore: deviceTokenStore,
+    viewCapture: deviceViewCapture,
   }
 }

@@ -1,5 +1,7 @@
+import type { Billing } from "./billing"
 import type { Clock } from "./clock"
 import type { DatePicker } from "./date-picker"
+import type { DocumentPicker } from "./document-picker"
 import type { FileStore } from "./file-store"
 import type { Haptics } from "./haptics"
 import type { IdGenerator } from "./id-generator"
@@ -12,12 +14,16 @@ import type { Network } from "./network"
 import type { PhotoPicker } from "./photo-picker"
 import type { Sharing } from "./sharing"
 import type { TokenStore } from "./token-store"
+import type { ViewCapture } from "./view-capture"
 
 /** Everything that the app takes from its host. An entry point passes it to `<App>`. */
 export interface Services {
   apiUrl: string
+  /** Null in a build without a store adapter. */
+  billing: Billing | null
   clock: Clock
   datePicker: DatePicker
+  documentPicker: DocumentPicker
   fileStore: FileStore
   haptics: Haptics
   idGenerator: IdGenerator
@@ -30,4 +36,5 @@ export interface Services {
   sharing: Sharing
   storage: KeyValueStorage
   tokenStore: TokenStore
+  viewCapture: ViewCapture
 }

@@ -29,6 +29,9 @@ export class TestPhone {
   token = null
   processId = 0
 
+  billing = null
+  documentPicker = { pickDocuments: jest.fn(async () => []) }
+  viewCapture = { captureView: jest.fn(async () => this.createPhotos(1)[0].uri) }
   haptics = { confirmSave: jest.fn() }
   imageCache = { storeImage: jest.fn(async () => {}), clearImages: jest.fn(async () => {}) }
   launcher = { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) }

@@ -2,7 +2,11 @@
 
 from dev.api_client import ApiClient, Json
 from dev.mailers import RecordingMailer
+from dev.seed.approvals import seed_approvals
 from dev.seed.demo_media import DEMO_MEDIA_DIRECTORY
+from dev.seed.drawings import seed_drawings
+from dev.seed.fees import seed_fees
+from dev.seed.snags import seed_snags
 from dev.seed.visits import seed_visits
 
 DEMO_EMAIL = "demo@example.com"
@@ -36,3 +40,7 @@ def create_demo_records(client: ApiClient) -> None:
         for name, client_name, site_address, status in PROJECTS
     }
     seed_visits(client, projects)
+    seed_drawings(client, projects)
+    seed_approvals(client, projects)
+    seed_snags(client, projects)
+    seed_fees(client, projects)

@@ -1,6 +1,6 @@
 import Trash from "lucide-react-native/icons/trash"
 import { type ReactNode, useState } from "react"
-import { Controller } from "react-hook-form"
+import { Controller, useWatch } from "react-hook-form"
 import { View } from "react-native"
 
 import { FormBody } from "@/components/form/form-body"
@@ -13,6 +13,7 @@ import { Chips } from "@/components/ui/chips"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
+import { HandoverSummary } from "@/features/snags/handover-summary"
 import { useRecord } from "@/features/workspace/use-records"
 import type { ScreenProps } from "@/lib/routes"
 
@@ -27,6 +28,8 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
     route.params.isForVisit ?? false,
   )
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
+  const status = useWatch({ control: form.control, name: "status" })
+  const isHandingOver = status === "handedOver" && original?.status !== "handedOver"
   return (
     <Screen>
       <ScreenHeader leading="close" title={original ? "Edit project" : "New project"} />
@@ -81,6 +84,7 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
             )}
           />
         </View>
+        {original && isHandingOver && <HandoverSummary projectId={original.id} />}
         {original && (
           <ListRow
             title="Delete project"

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button"
 import { Chips } from "@/components/ui/chips"
 import { EmptyState } from "@/components/ui/empty-state"
 import { IconButton } from "@/components/ui/icon-button"
+import { ActivityBanner } from "@/features/activity/activity-banner"
 import { SyncBanner } from "@/features/uploads/sync-banner"
 import { QuickVisitButton } from "@/features/visits/quick-visit-button"
 import { UnfinishedVisitBanner } from "@/features/visits/unfinished-visit-banner"
@@ -67,6 +68,7 @@ export function ProjectsScreen(): ReactNode {
             )}
             <SyncBanner />
             <UnfinishedVisitBanner />
+            <ActivityBanner />
           </View>
         }
         ListEmptyComponent={

@@ -1,5 +1,7 @@
 import type { ComponentType, ReactNode } from "react"
 
+import { DRAWING_RESOLVERS } from "@/features/drawings/failure-resolvers"
+import { PLAN_RESOLVERS } from "@/features/plans/failure-resolvers"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 
 import { ConflictResolver } from "./conflict-resolver"
@@ -10,6 +12,8 @@ import { FileResolver } from "./file-resolver"
 
 /** The failure codes that have better remedies than Retry. */
 const RESOLVERS: Record<string, ComponentType<ResolverProps>> = {
+  ...DRAWING_RESOLVERS,
+  ...PLAN_RESOLVERS,
   edit_conflict: ConflictResolver,
   record_deleted: DeletedRecordResolver,
   too_many_photos: ExcessPhotosResolver,

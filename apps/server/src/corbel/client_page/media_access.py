@@ -7,7 +7,9 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from corbel.approvals.client_view import select_visible_approvals
 from corbel.client_page.links import ClientLink, ContentUnavailableError
+from corbel.drawings.client_view import select_visible_revisions
 from corbel.media.models import Media, OwnerType
 from corbel.projects.models import Project
 from corbel.studios.models import Studio
@@ -20,6 +22,8 @@ def select_project_studio(project: Project) -> Select[Studio]:
 
 VISIBLE_OWNER_QUERIES: dict[OwnerType, Callable[[Project], Select[Any]]] = {
     OwnerType.STUDIO_LOGO: select_project_studio,
+    OwnerType.APPROVAL: select_visible_approvals,
+    OwnerType.DRAWING_REVISION: select_visible_revisions,
     OwnerType.VISIT: select_visible_visits,
 }
 

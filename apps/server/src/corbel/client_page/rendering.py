@@ -35,6 +35,9 @@ environment = Environment(
 )
 environment.globals["stylesheet"] = Markup(STYLESHEET)
 environment.filters.update(
+    format_amount=formatting.format_amount,
+    format_local_date=formatting.format_local_date,
+    format_local_time=formatting.format_local_time,
     format_date=formatting.format_date,
     format_weekday_date=formatting.format_weekday_date,
 )

@@ -6,6 +6,7 @@ from fastapi.responses import HTMLResponse
 from corbel.client_page.links import ActiveLink
 from corbel.client_page.media_access import get_visible_media
 from corbel.client_page.rendering import render_page
+from corbel.client_page.sections import load_sections
 from corbel.context import Context, Snapshot
 from corbel.media.responses import build_media_response
 from corbel.media.storage import VariantWidth
@@ -22,6 +23,7 @@ async def show_project(link: ActiveLink, context: Context, session: Snapshot) ->
         link=link,
         public_url=context.settings.public_url,
         cover_photo_id=await find_cover_photo_id(session, link.project),
+        sections=await load_sections(session, link.project),
         timeline=await load_timeline(session, link.project, page_number=1),
     )
 

@@ -4,6 +4,12 @@
   --muted: #f4f4f2;
   --muted-foreground: #66665f;
   --border: #e6e6e2;
+  --success: #166534;
+  --success-surface: #e3f3e8;
+  --warning: #8a4b08;
+  --warning-surface: #fdf0d9;
+  --destructive: #b42318;
+  --destructive-surface: #fde9e7;
   --radius: 14px;
 }
 @media screen and (prefers-color-scheme: dark) {
@@ -13,6 +19,12 @@
     --muted: #222221;
     --muted-foreground: #a3a39c;
     --border: #30302e;
+    --success: #6fd697;
+    --success-surface: #15301f;
+    --warning: #f5bc62;
+    --warning-surface: #382a10;
+    --destructive: #ff948a;
+    --destructive-surface: #3d1a17;
   }
 }
 * {
@@ -149,4 +161,69 @@ img {
 }
 .notice-page {
   padding: 22vh 0 48px;
+}
+.small {
+  font-size: 0.875rem;
+}
+.row {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding-block: 12px;
+  border-bottom: 1px solid var(--border);
+  break-inside: avoid;
+}
+.badge {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  gap: 4px;
+  padding: 3px 10px;
+  border-radius: 12px;
+  background: var(--muted);
+  color: var(--muted-foreground);
+  font-size: 0.75rem;
+  font-weight: 600;
+  print-color-adjust: exact;
+}
+.badge .icon {
+  width: 13px;
+  height: 13px;
+}
+.badge-solid {
+  background: var(--foreground);
+  color: var(--background);
+}
+.badge-success {
+  background: var(--success-surface);
+  color: var(--success);
+}
+.badge-warning {
+  background: var(--warning-surface);
+  color: var(--warning);
+}
+.badge-destructive {
+  background: var(--destructive-surface);
+  color: var(--destructive);
+}
+progress {
+  display: block;
+  width: 100%;
+  height: 6px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 3px;
+  background: var(--border);
+  appearance: none;
+  print-color-adjust: exact;
+}
+progress::-webkit-progress-bar {
+  background: var(--border);
+}
+progress::-webkit-progress-value {
+  background: var(--foreground);
+}
+progress::-moz-progress-bar {
+  background: var(--foreground);
 }

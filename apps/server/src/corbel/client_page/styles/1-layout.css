@@ -117,3 +117,30 @@ section > h2 {
     aspect-ratio: 5 / 2;
   }
 }
+.section-links {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+.section-links a {
+  padding: 10px 14px;
+  border-radius: 20px;
+  background: var(--muted);
+  font-size: 0.875rem;
+  font-weight: 500;
+  text-decoration: none;
+}
+@media screen and (min-width: 900px) {
+  .sections-split {
+    grid-template: repeat(4, auto) 1fr / minmax(0, 1fr) 380px;
+    row-gap: 0;
+  }
+  .sections-split > * {
+    grid-column: 2;
+    margin-bottom: 36px;
+  }
+  .sections-split > .timeline {
+    grid-area: 1 / 1 / -1;
+    margin-bottom: 0;
+  }
+}

@@ -23,6 +23,13 @@
     <p class="muted">Your project page</p>
     {% endif %}
   </div>
+  {% if sections %}
+  <nav class="section-links" aria-label="Sections">
+    {% for name in ["approvals", "visits", "drawings", "snags", "fees"] if name == "visits" or name in sections %}
+    <a href="#{{ name }}">{{ name | capitalize }}</a>
+    {% endfor %}
+  </nav>
+  {% endif %}
 </div>
 
 {% if cover_photo_id %}
@@ -31,8 +38,14 @@
 </div>
 {% endif %}
 
-<div class="sections">
+<div class="sections{{ " sections-split" if sections else "" }}">
+  {% for name, section in sections.items() if name == "approvals" %}
+  {% include "approvals/section.html" %}
+  {% endfor %}
   {% include "visits/section.html" %}
+  {% for name, section in sections.items() if name != "approvals" %}
+  {% include name ~ "/section.html" %}
+  {% endfor %}
 </div>
 {% include "photo_viewer.html" %}
 {% endblock %}

@@ -1,8 +1,7 @@
 const SERVER_ERROR_MESSAGE = "The server is having trouble. Try again in a few minutes."
 const TIMEOUT_MESSAGE = "The connection is too slow. Try again with a better signal."
 
-/** What users read for each error `code`. The server's `detail` is for developers. */
-const ERROR_MESSAGES: Record<string, string> = {
+export const COMMON_MESSAGES: Record<string, string> = {
   body_too_large: "This is too large to upload.",
   damaged_file: "The file is damaged or incomplete.",
   database_unavailable: SERVER_ERROR_MESSAGE,
@@ -28,8 +27,4 @@ const ERROR_MESSAGES: Record<string, string> = {
   too_many_photos: "With a teammate's photos, this is over the photo limit. Leave some out.",
   too_many_pixels: "The image is over the limit of 110 megapixels.",
   unsupported_file: "This kind of file isn't supported.",
-}
-
-export function getErrorMessage(code: string, detail = code): string {
-  return ERROR_MESSAGES[code] ?? `The server didn't accept this (${detail}).`
 }

@@ -1,0 +1,1 @@
+export const DRAWING_MESSAGES: Record<string, string> = {}

@@ -1,0 +1,1 @@
+export const FEE_MESSAGES: Record<string, string> = {}

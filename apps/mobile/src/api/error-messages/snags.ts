@@ -1,0 +1,1 @@
+export const SNAG_MESSAGES: Record<string, string> = {}

@@ -1,0 +1,3 @@
+export interface Billing {
+  getPlan(): Promise<string | null>
+}

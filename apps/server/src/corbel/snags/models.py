@@ -1,0 +1,5 @@
+from corbel.projects.models import ProjectRecord
+
+
+class Snag(ProjectRecord):
+    __tablename__ = "snags"

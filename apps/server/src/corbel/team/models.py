@@ -1,0 +1,5 @@
+from corbel.sync.models import StudioRecord
+
+
+class Invitation(StudioRecord):
+    __tablename__ = "invitations"
