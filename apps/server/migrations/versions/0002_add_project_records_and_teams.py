@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -47,6 +48,14 @@ def upgrade() -> None:
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("studio_id", sa.Uuid(), nullable=False),
         sa.Column(
+            "type",
+            sa.Enum("MATERIAL", "DRAWING", name="approvaltype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
             "status",
             sa.Enum(
                 "PENDING",
@@ -59,9 +68,41 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("photo_hashes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("option_labels", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision_id", sa.Uuid(), nullable=True),
+        sa.Column("sheet_number", sa.Text(), nullable=True),
+        sa.Column("drawing_title", sa.Text(), nullable=True),
+        sa.Column("revision_label", sa.Text(), nullable=True),
+        sa.Column("revision_hash", sa.Text(), nullable=True),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("responder_name", sa.Text(), nullable=True),
+        sa.Column("responder_comment", sa.Text(), nullable=True),
+        sa.Column("responder_ip_hash", sa.Text(), nullable=True),
+        sa.Column("chosen_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("studio_name", sa.Text(), nullable=True),
+        sa.Column("project_name", sa.Text(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "withdrawal_reason",
+            sa.Enum(
+                "MANUAL",
+                "REVISION_SUPERSEDED",
+                "DRAWING_DELETED",
+                name="withdrawalreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_approvals_created_by")
+        ),
         sa.ForeignKeyConstraint(
             ["project_id"],
             ["projects.id"],
@@ -73,7 +114,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_approvals")),
     )
+    op.create_index(op.f("ix_approvals_created_by"), "approvals", ["created_by"], unique=False)
     op.create_index(op.f("ix_approvals_project_id"), "approvals", ["project_id"], unique=False)
+    op.create_index(op.f("ix_approvals_revision_id"), "approvals", ["revision_id"], unique=False)
     op.create_index(
         op.f("ix_approvals_studio_id_change_sequence"),
         "approvals",

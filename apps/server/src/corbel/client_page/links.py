@@ -10,10 +10,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.context import Snapshot
+from corbel.errors import NotFoundError
 from corbel.media.models import Media
 from corbel.media.storage import VariantWidth
 from corbel.projects.models import SHARE_TOKEN_LENGTH, Project
 from corbel.studios.models import Studio
+from corbel.sync.sequencing import lock_studio
 
 SHARE_TOKEN_PATTERN = re.compile(f"[A-Za-z0-9]{{{SHARE_TOKEN_LENGTH}}}")
 
@@ -31,6 +33,9 @@ class ClientLink:
     def build_media_url(self, media_id: UUID, width: int | None = None) -> str:
         query = f"?width={width}" if width else ""
         return f"{self.path}/media/{media_id}{query}"
+
+    def build_approval_url(self, approval_id: UUID) -> str:
+        return f"{self.path}/approvals/{approval_id}"
 
     def build_srcset(self, media_id: UUID) -> str:
         return ", ".join(
@@ -58,11 +63,22 @@ async def resolve_link(session: AsyncSession, token: str) -> ClientLink:
         .join(Project, Project.studio_id == Studio.id)
         .outerjoin(Media, Media.id == Studio.logo_id)
         .where(Project.share_token == token, Project.share_enabled)
+        .execution_options(populate_existing=True)
     )
     row = result.one_or_none()
     if row is None:
         raise LinkInactiveError
     return ClientLink(*row)
+
+
+async def lock_link(session: AsyncSession, token: str) -> ClientLink:
+    """Take the studio lock for a client's write. The link can be revoked while this waits."""
+    link = await resolve_link(session, token)
+    try:
+        await lock_studio(session, link.studio.id)
+    except NotFoundError as error:
+        raise LinkInactiveError from error
+    return await resolve_link(session, token)
 
 
 async def get_active_link(token: str, session: Snapshot) -> ClientLink:

@@ -11,6 +11,8 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from markupsafe import Markup
 
 from corbel import formatting
+from corbel.approvals.decision_form import MAX_FIELD_LENGTHS
+from corbel.approvals.labels import format_linked_drawing
 from corbel.client_page.links import ContentUnavailableError, LinkInactiveError
 
 PACKAGE_DIRECTORY = Path(__file__).parent
@@ -34,7 +36,9 @@ environment = Environment(
     auto_reload=False,
 )
 environment.globals["stylesheet"] = Markup(STYLESHEET)
+environment.globals["decision_field_lengths"] = MAX_FIELD_LENGTHS
 environment.filters.update(
+    format_linked_drawing=format_linked_drawing,
     format_amount=formatting.format_amount,
     format_local_date=formatting.format_local_date,
     format_local_time=formatting.format_local_time,
