@@ -10,6 +10,13 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "preview_tasks",
+        sa.Column("revision_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("revision_id", name=op.f("pk_preview_tasks")),
+    )
+    op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("studio_id", sa.Uuid(), nullable=False),
@@ -130,6 +137,7 @@ def upgrade() -> None:
         sa.Column("studio_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("sheet_number", sa.Text(), nullable=True),
+        sa.Column("identity_key", sa.Text(), nullable=False),
         sa.Column("current_revision_id", sa.Uuid(), nullable=True),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -149,6 +157,7 @@ def upgrade() -> None:
         ["studio_id", "change_sequence"],
         unique=False,
     )
+    op.create_index("uq_drawings_identity", "drawings", ["project_id", "identity_key"], unique=True)
     op.create_table(
         "milestones",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -207,6 +216,7 @@ def upgrade() -> None:
         sa.Column("is_gfc", sa.Boolean(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=False),
         sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
         sa.Column("has_preview", sa.Boolean(), nullable=False),
         sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
@@ -261,3 +271,7 @@ def upgrade() -> None:
         ["studio_id", "change_sequence"],
         unique=False,
     )
+    op.add_column(
+        "media", sa.Column("page_count", sa.Integer(), server_default="1", nullable=False)
+    )
+    op.add_column("media", sa.Column("download_name", sa.Text(), nullable=True))

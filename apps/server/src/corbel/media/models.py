@@ -29,10 +29,14 @@ class Media(Base):
     owner_type: Mapped[OwnerType]
     owner_id: Mapped[UUID] = mapped_column(index=True)
     mime: Mapped[str]
+    # In pixels, so both are 0 for a PDF.
     width: Mapped[int]
     height: Mapped[int]
     byte_count: Mapped[int] = mapped_column(BigInteger)
     sha256: Mapped[str]
+    page_count: Mapped[int] = mapped_column(default=1, server_default="1")
+    # The file name of a full-size download. The owner record maintains it.
+    download_name: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     is_attached: Mapped[bool] = mapped_column(default=False)
     # A deleted row is never served, and remains until a job has removed its files.

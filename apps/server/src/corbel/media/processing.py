@@ -20,6 +20,7 @@ class FileProperties:
     mime: str
     width: int
     height: int
+    page_count: int = 1
 
 
 @dataclass(frozen=True)

@@ -5,6 +5,7 @@ from fastapi import Request, Response
 from fastapi.responses import FileResponse
 
 from corbel.errors import NotFoundError
+from corbel.media.file_names import build_content_disposition
 from corbel.media.models import Media
 from corbel.media.storage import MediaStorage, VariantWidth
 
@@ -14,6 +15,8 @@ async def build_media_response(
 ) -> Response:
     # no-cache makes a browser revalidate, so the caller's access check runs on every view.
     headers = {"Cache-Control": "private, no-cache", "ETag": f'"{media.sha256}-{width or "full"}"'}
+    if media.download_name and width is None:
+        headers["Content-Disposition"] = build_content_disposition(media.download_name, "inline")
     if request.headers.get("If-None-Match") == headers["ETag"]:
         return Response(status_code=304, headers=headers)
     path = storage.get_path(media, width)

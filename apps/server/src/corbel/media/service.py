@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.context import AppContext
 from corbel.errors import ContentTooLargeError, InvalidInputError, NotFoundError
+from corbel.media.drawing_files import DRAWING_PROCESSOR
 from corbel.media.models import Media, OwnerType
 from corbel.media.processing import LOGO_PROCESSOR, PHOTO_PROCESSOR, Processor
 from corbel.media.schemas import MediaUpload
@@ -22,7 +23,7 @@ from corbel.sync.writes import StudioWrite, begin_write
 # Bounds the memory that decoded images occupy in one worker.
 PROCESSING_LIMITER = CapacityLimiter(3)
 
-PROCESSORS = {OwnerType.STUDIO_LOGO: LOGO_PROCESSOR}
+PROCESSORS = {OwnerType.STUDIO_LOGO: LOGO_PROCESSOR, OwnerType.DRAWING_REVISION: DRAWING_PROCESSOR}
 
 
 async def store_upload(context: AppContext, member: Member, upload: MediaUpload) -> Media:
@@ -69,6 +70,7 @@ def process_upload(processor: Processor, upload: MediaUpload, output_directory: 
         mime=properties.mime,
         width=properties.width,
         height=properties.height,
+        page_count=properties.page_count,
         byte_count=path.stat().st_size,
         sha256=sha256,
     )

@@ -61,6 +61,13 @@ class MediaStorage:
         staging_directory.rename(directory)
         flush_path(directory.parent)
 
+    def add_files(self, staging_directory: Path, media: Media) -> None:
+        """Move flushed files into the directory of `media`, which is already published."""
+        directory = self.get_directory(media)
+        for path in list(staging_directory.iterdir()):
+            path.replace(directory / path.name)
+        flush_path(directory)
+
     def remove_stale_staging_directories(self, max_age: timedelta) -> None:
         cutoff = time.time() - max_age.total_seconds()
         for directory in self.staging_root.glob("*"):
