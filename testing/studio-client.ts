@@ -1,6 +1,8 @@
+import { execFile } from "node:child_process"
 import { randomBytes, randomUUID } from "node:crypto"
 import { readFile } from "node:fs/promises"
 import path from "node:path"
+import { promisify } from "node:util"
 
 import type {
   ChangePage,
@@ -9,7 +11,13 @@ import type {
   RecordType,
   Schemas,
 } from "../apps/mobile/src/api/types"
-import { DEMO_MEDIA_DIRECTORY, findLatestCode, getSandbox, readMail } from "./sandbox"
+import {
+  DEMO_MEDIA_DIRECTORY,
+  findLatestCode,
+  getSandbox,
+  readMail,
+  SERVER_DIRECTORY,
+} from "./sandbox"
 
 export const LOGO_PATH = path.join(DEMO_MEDIA_DIRECTORY, "studio-logo.png")
 export const PHOTO_PATH = path.join(__dirname, "photo.jpg")
@@ -51,6 +59,28 @@ export class StudioClient {
     const { member } = await this.sendJson<Schemas["SessionRead"]>("GET", "/auth/session")
     this.memberId = member?.id ?? ""
     this.studioId = member?.studioId ?? ""
+  }
+
+  inviteMember(email: string): Promise<Records["invitation"]> {
+    return this.sendJson("POST", "/invitations", { id: randomUUID(), email })
+  }
+
+  async createTeammate(displayName?: string): Promise<StudioClient> {
+    const teammate = new StudioClient()
+    await teammate.signIn()
+    const invitation = await this.inviteMember(teammate.email)
+    await teammate.sendJson("POST", `/invitations/${invitation.id}/accept`)
+    await teammate.loadMembership()
+    await teammate.sendJson("PATCH", `/members/${teammate.memberId}`, { displayName })
+    return teammate
+  }
+
+  /** Runs the operator's command, because the production entry verifies no receipts. */
+  async setPlan(plan: Schemas["Plan"]): Promise<void> {
+    await promisify(execFile)("poetry", ["run", "corbel", "set-plan", this.email, plan], {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, DATABASE_URL: getSandbox().databaseUrl },
+    })
   }
 
   sendJson<Result>(method: string, route: string, body?: object): Promise<Result> {

@@ -7,6 +7,7 @@ from uuid import uuid4
 import httpx
 
 from dev.mailers import RecordingMailer
+from dev.receipts import generate_receipt
 
 Json = dict[str, Any]
 
@@ -45,6 +46,26 @@ class ApiClient(httpx.Client):
         defaults = {"name": "Studio Verandah", "currency": "INR", "timeZone": "Asia/Kolkata"}
         self.studio = self.post_json("/studio", id=generate_id(), **defaults | fields)
         return self.studio
+
+    def upgrade_to_pro(self) -> None:
+        """Needs a server with the fake receipt verifier."""
+        self.studio = self.post_json("/studio/plan", receipt=generate_receipt())
+
+    def invite_member(self, email: str) -> Json:
+        return self.post_json("/invitations", id=generate_id(), email=email)
+
+    def join_studio(self, owner: "ApiClient") -> Json:
+        """Accept a new invitation from `owner`, and return the member."""
+        member = self.post_json(f"/invitations/{owner.invite_member(self.email)['id']}/accept")
+        self.studio = owner.studio
+        return member
+
+    def get_member(self) -> Json:
+        member: Json = read_success(self.get("/auth/session"))["member"]
+        return member
+
+    def set_display_name(self, display_name: str) -> Json:
+        return self.patch_json(f"/members/{self.get_member()['id']}", displayName=display_name)
 
     def create_project(self, **fields: object) -> Json:
         defaults = {

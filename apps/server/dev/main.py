@@ -18,6 +18,7 @@ from dev.databases import (
     migrate_database,
 )
 from dev.mailers import RecordingMailer
+from dev.receipts import FakeReceiptVerifier
 from dev.seed.studio import DEMO_EMAIL, seed_demo_studio
 from dev.server_thread import run_server
 from dev.settings import build_settings
@@ -27,7 +28,7 @@ DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 
 def serve_demo(settings: Settings, host: str, port: int) -> None:
     mailer = RecordingMailer()
-    app = create_app(settings, mailer)
+    app = create_app(settings, mailer, FakeReceiptVerifier())
     # The app's browser preview has Metro's origin.
     app.add_middleware(
         CORSMiddleware,

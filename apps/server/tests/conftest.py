@@ -1,16 +1,20 @@
 import asyncio
+import json
+from contextlib import contextmanager
 from dataclasses import replace
 
 import httpx
 import psycopg
 import pytest
 from sqlalchemy.ext.asyncio import async_sessionmaker
+from websockets.sync.client import connect
 
 from corbel.app import create_app
 from corbel.database import create_database_engine
 from dev.api_client import ApiClient
 from dev.databases import create_temporary_database
 from dev.mailers import RecordingMailer
+from dev.receipts import FakeReceiptVerifier
 from dev.server_thread import find_free_port, run_server
 from dev.settings import build_settings
 from tests.factories import generate_email
@@ -29,7 +33,7 @@ def mailer():
 
 @pytest.fixture(scope="session")
 def app(settings, mailer):
-    return create_app(settings, mailer)
+    return create_app(settings, mailer, FakeReceiptVerifier())
 
 
 @pytest.fixture(scope="session")
@@ -58,10 +62,9 @@ def create_client(server_url):
 
 
 @pytest.fixture
-def create_owner(create_client, mailer):
+def create_owner(sign_in):
     def create_signed_in_owner(**studio_fields):
-        client = create_client()
-        client.sign_in(mailer, generate_email())
+        client = sign_in()
         client.create_studio(**studio_fields)
         return client
 
@@ -81,6 +84,34 @@ def owner(create_owner):
 @pytest.fixture
 def other_owner(create_owner):
     return create_owner(name="Other Studio")
+
+
+@pytest.fixture
+def sign_in(create_client, mailer):
+    def create_signed_in_client(email=None):
+        client = create_client()
+        client.sign_in(mailer, email or generate_email())
+        return client
+
+    return create_signed_in_client
+
+
+@pytest.fixture
+def teammate(owner, sign_in):
+    client = sign_in()
+    client.join_studio(owner)
+    return client
+
+
+@pytest.fixture
+def open_events(server_url):
+    @contextmanager
+    def connect_with_token(token):
+        with connect(server_url.replace("http", "ws") + "/sync/events") as websocket:
+            websocket.send(token)
+            yield lambda: json.loads(websocket.recv(timeout=15))
+
+    return connect_with_token
 
 
 @pytest.fixture

@@ -25,12 +25,15 @@ def seed_demo_studio(server_url: str, mailer: RecordingMailer) -> list[Json]:
         session = client.sign_in(mailer, DEMO_EMAIL)
         if session["member"] is None:
             create_demo_records(client)
+            create_demo_team(client, mailer)
         projects: list[Json] = client.get("/projects").json()
         return projects
 
 
 def create_demo_records(client: ApiClient) -> None:
     studio = client.create_studio()
+    client.upgrade_to_pro()
+    client.patch_json("/studio", contactPhone="+91 80 5550 0142", contactEmail="studio@example.com")
     logo = (DEMO_MEDIA_DIRECTORY / "studio-logo.png").read_bytes()
     client.upload_media("studioLogo", studio["id"], logo)
     projects = {
@@ -44,3 +47,13 @@ def create_demo_records(client: ApiClient) -> None:
     seed_approvals(client, projects)
     seed_snags(client, projects)
     seed_fees(client, projects)
+
+
+def create_demo_team(owner: ApiClient, mailer: RecordingMailer) -> None:
+    owner.set_display_name("Meera Rao")
+    with ApiClient(str(owner.base_url)) as teammate:
+        # The teammate is still in an earlier demo studio if its ownership was transferred.
+        if teammate.sign_in(mailer, "teammate@example.com")["member"] is None:
+            teammate.join_studio(owner)
+            teammate.set_display_name("Arjun Nair")
+    owner.invite_member("invitee@example.com")

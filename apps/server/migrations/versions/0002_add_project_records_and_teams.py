@@ -10,6 +10,11 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "deleted_accounts",
+        sa.Column("id_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id_hash", name=op.f("pk_deleted_accounts")),
+    )
+    op.create_table(
         "preview_tasks",
         sa.Column("revision_id", sa.Uuid(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -20,6 +25,7 @@ def upgrade() -> None:
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -28,6 +34,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
     )
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
     op.create_index(
         op.f("ix_invitations_studio_id_change_sequence"),
         "invitations",
@@ -48,6 +55,23 @@ def upgrade() -> None:
             ["studio_id"], ["studios.id"], name=op.f("fk_queued_mail_studio_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_mail")),
+    )
+    op.create_table(
+        "sent_invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["studio_id"],
+            ["studios.id"],
+            name=op.f("fk_sent_invitations_studio_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sent_invitations")),
+    )
+    op.create_index(
+        op.f("ix_sent_invitations_studio_id"), "sent_invitations", ["studio_id"], unique=False
     )
     op.create_table(
         "approvals",
@@ -275,3 +299,10 @@ def upgrade() -> None:
         "media", sa.Column("page_count", sa.Integer(), server_default="1", nullable=False)
     )
     op.add_column("media", sa.Column("download_name", sa.Text(), nullable=True))
+    op.add_column("members", sa.Column("display_name", sa.Text(), nullable=True))
+    op.add_column("studios", sa.Column("contact_phone", sa.Text(), nullable=True))
+    op.add_column("studios", sa.Column("contact_email", sa.Text(), nullable=True))
+    op.add_column("studios", sa.Column("purchase_id", sa.Text(), nullable=True))
+    op.add_column("studios", sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True))
+    op.create_index(op.f("ix_studios_deleted_at"), "studios", ["deleted_at"], unique=False)
+    op.create_unique_constraint(op.f("uq_studios_purchase_id"), "studios", ["purchase_id"])

@@ -17,17 +17,21 @@ from corbel.log_redaction import install_log_redaction
 from corbel.mail.mailer import Mailer
 from corbel.media.storage import MediaStorage
 from corbel.middleware import BodyLimitErrorMiddleware, DefaultHeadersMiddleware
+from corbel.plans.receipts import ReceiptVerifier
 from corbel.routers import ROUTERS
 from corbel.schemas import MEGABYTE, ErrorRead
 from corbel.settings import Settings
 from corbel.sync.notifications import ChangeListener
 
 
-def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+def create_app(
+    settings: Settings, mailer: Mailer, receipt_verifier: ReceiptVerifier | None = None
+) -> FastAPI:
     engine = create_database_engine(settings.database_url)
     context = AppContext(
         settings=settings,
         mailer=mailer,
+        receipt_verifier=receipt_verifier,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         media_storage=MediaStorage(settings.media_directory),
         change_listener=ChangeListener(settings.database_url),

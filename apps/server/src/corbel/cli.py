@@ -1,13 +1,17 @@
 """Operator commands: `corbel <command>`."""
 
 import argparse
+import asyncio
 
-from sqlalchemy import NullPool, create_engine, func, update
+from sqlalchemy import NullPool, create_engine, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 from sqlalchemy.orm import Session
 
+from corbel.auth.models import Account
 from corbel.database import build_driver_url
 from corbel.settings import DatabaseSettings, load_settings
-from corbel.studios.models import Studio
+from corbel.studios.models import Member, Plan, Studio
+from corbel.sync.sequencing import lock_studio
 
 
 def rotate_sync_epoch(database_url: str) -> None:
@@ -16,9 +20,31 @@ def rotate_sync_epoch(database_url: str) -> None:
         session.execute(update(Studio).values(sync_epoch=func.gen_random_uuid()))
 
 
+async def set_plan(database_url: str, email: str, plan: Plan) -> Studio:
+    engine = create_async_engine(build_driver_url(database_url), poolclass=NullPool)
+    async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
+        studio_id = await session.scalar(
+            select(Member.studio_id).join(Account).where(Account.email == email.strip().lower())
+        )
+        if studio_id is None:
+            raise SystemExit(f"email={email!r} is not a member of any studio")
+        studio = await lock_studio(session, studio_id)
+        studio.plan = plan
+    return studio
+
+
 def run_command() -> None:
     parser = argparse.ArgumentParser(prog="corbel")
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("rotate-sync-epoch", help="make phones download again after a restore")
-    parser.parse_args()
-    rotate_sync_epoch(load_settings(DatabaseSettings).database_url)
+    plan_parser = commands.add_parser("set-plan", help="set the plan of a member's studio")
+    plan_parser.add_argument("email", help="the sign-in email of the owner or another member")
+    plan_parser.add_argument("plan", type=str.lower, choices=[plan.value for plan in Plan])
+    arguments = parser.parse_args()
+
+    database_url = load_settings(DatabaseSettings).database_url
+    if arguments.command == "set-plan":
+        studio = asyncio.run(set_plan(database_url, arguments.email, Plan(arguments.plan)))
+        print(f"studio_id={studio.id} name={studio.name!r} has plan={studio.plan}")
+    else:
+        rotate_sync_epoch(database_url)

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from corbel.mail.mailer import Mailer
 from corbel.media.storage import MediaStorage
+from corbel.plans.receipts import ReceiptVerifier
 from corbel.settings import Settings
 from corbel.sync.notifications import ChangeListener
 
@@ -18,6 +19,7 @@ from corbel.sync.notifications import ChangeListener
 class AppContext:
     settings: Settings
     mailer: Mailer
+    receipt_verifier: ReceiptVerifier | None
     session_factory: async_sessionmaker[AsyncSession]
     media_storage: MediaStorage
     change_listener: ChangeListener

@@ -18,7 +18,7 @@ CASE_MODULES = [
 ]
 CASES = [case for module in CASE_MODULES for case in module.CASES]
 UNSCOPED_ROUTES = {route for module in CASE_MODULES for route in module.UNSCOPED_ROUTES}
-PUBLIC_PATH_PATTERN = re.compile(r"/health|/auth/request-code|/auth/verify|/c/\{token\}.*")
+PUBLIC_PATH_PATTERN = re.compile(r"/health|/auth/(request-code|verify|revoke)|/c/\{token\}.*")
 
 
 @pytest.fixture

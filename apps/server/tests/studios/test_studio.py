@@ -30,7 +30,15 @@ def test_account_without_a_studio_has_no_projects(anonymous, mailer):
 
 @pytest.mark.parametrize(
     ("field", "value"),
-    [("name", " "), ("name", "x" * 81), ("name", None), ("currency", "ZZZ"), ("timeZone", "Mars")],
+    [
+        ("name", " "),
+        ("name", "x" * 81),
+        ("name", None),
+        ("currency", "ZZZ"),
+        ("timeZone", "Mars"),
+        ("contactPhone", "call me"),
+        ("contactEmail", "studio"),
+    ],
 )
 def test_invalid_field_is_named(owner, field, value):
     response = owner.patch("/studio", json={field: value})

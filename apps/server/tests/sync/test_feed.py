@@ -1,9 +1,5 @@
-import json
-from contextlib import contextmanager
-
 import pytest
 from websockets.exceptions import ConnectionClosedError
-from websockets.sync.client import connect
 
 from corbel.cli import rotate_sync_epoch
 from corbel.feed import service
@@ -12,17 +8,6 @@ from tests.utilities import get_error, run_concurrently
 
 def pull_changes(client, cursor=""):
     return client.get("/sync", params={"cursor": cursor}).raise_for_status().json()
-
-
-@pytest.fixture
-def open_events(server_url):
-    @contextmanager
-    def connect_with_token(token):
-        with connect(server_url.replace("http", "ws") + "/sync/events") as websocket:
-            websocket.send(token)
-            yield lambda: json.loads(websocket.recv(timeout=15))
-
-    return connect_with_token
 
 
 def test_pull_without_changes_is_empty(owner, project):

@@ -8,7 +8,7 @@ from corbel.database import Base, get_current_time
 
 
 class Account(Base):
-    """A verified email address. Its id is the `auth_subject` of at most one member."""
+    """A verified email address, with at most one membership. It is deleted when that ends."""
 
     __tablename__ = "accounts"
 
@@ -26,6 +26,18 @@ class AuthSession(Base):
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class DeletedAccount(Base):
+    """The hash of a deleted account's random id, by which its tokens get `membership_ended`.
+
+    That error makes a phone erase unsynced work, so it is not inferred from a missing account:
+    accounts are also missing from an empty or restored database.
+    """
+
+    __tablename__ = "deleted_accounts"
+
+    id_hash: Mapped[str] = mapped_column(primary_key=True)
 
 
 class SignInCode(Base):

@@ -7,6 +7,7 @@ from corbel.auth.schemas import (
     CodeRequestRead,
     CodeVerification,
     SessionRead,
+    SessionRevocation,
     TokenRead,
 )
 from corbel.context import ClientAddress, Context, Transaction
@@ -36,4 +37,15 @@ async def get_session(identity: CurrentIdentity) -> SessionRead:
 
 @router.delete("/session", status_code=204)
 async def revoke_session(identity: CurrentIdentity, session: Transaction) -> None:
-    await service.revoke_session(session, identity)
+    await service.revoke_session(session, identity.auth_session_id)
+
+
+@router.post("/revoke", status_code=204)
+async def revoke_session_by_id(body: SessionRevocation, session: Transaction) -> None:
+    """Take no token, so that a phone that signs out offline need not keep one."""
+    await service.revoke_session(session, body.session_id)
+
+
+@router.delete("/other-sessions", status_code=204)
+async def revoke_other_sessions(identity: CurrentIdentity, session: Transaction) -> None:
+    await service.revoke_other_sessions(session, identity)

@@ -1,16 +1,14 @@
 from typing import Annotated
+from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from corbel.schemas import ApiModel, RequestModel
-from corbel.studios.schemas import MemberRead
+from corbel.studios.schemas import Email, MemberRead
 
 
 def remove_separators(code: str) -> str:
     return "".join(code.replace("-", " ").split())
-
-
-Email = Annotated[EmailStr, AfterValidator(lambda email: email.lower())]
 
 
 class CodeRequest(RequestModel):
@@ -24,6 +22,10 @@ class CodeRequestRead(ApiModel):
 class CodeVerification(RequestModel):
     email: Email
     code: Annotated[str, StringConstraints(max_length=32), AfterValidator(remove_separators)]
+
+
+class SessionRevocation(RequestModel):
+    session_id: UUID = Field(description="The `sid` claim of the session token.")
 
 
 class SessionRead(ApiModel):

@@ -37,3 +37,8 @@ async def delete_project(project_id: UUID, write: Write) -> None:
 @router.post("/{project_id}/share/regenerate", response_model=ProjectRead)
 async def regenerate_share_token(project_id: UUID, write: Write) -> Project:
     return await write.run_once(service.regenerate_share_token, project_id)
+
+
+@router.post("/share/regenerate", status_code=204)
+async def regenerate_all_share_tokens(write: Write) -> None:
+    await write.run_once(service.regenerate_all_share_tokens)

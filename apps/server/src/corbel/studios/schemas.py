@@ -1,9 +1,10 @@
+import re
 from typing import Annotated, Literal
 from uuid import UUID
 from zoneinfo import available_timezones
 
 from babel.numbers import list_currencies
-from pydantic import MISSING, AfterValidator, StringConstraints, computed_field
+from pydantic import MISSING, AfterValidator, EmailStr, StringConstraints, computed_field
 
 from corbel.media.schemas import build_remote_url
 from corbel.schemas import RequestModel
@@ -12,6 +13,7 @@ from corbel.sync.schemas import RecordChange, RecordRead
 
 CURRENCIES = list_currencies()
 TIME_ZONES = available_timezones()
+PHONE_PATTERN = re.compile(r"\(?\+?([ ()./-]*[0-9]){5,17}\)?")
 
 
 def validate_currency(currency: str) -> str:
@@ -26,6 +28,16 @@ def validate_time_zone(time_zone: str) -> str:
     return time_zone
 
 
+def validate_phone(phone: str) -> str:
+    if not PHONE_PATTERN.fullmatch(phone):
+        raise ValueError(f"contactPhone={phone!r} is not one phone number of 5 to 17 digits")
+    return phone
+
+
+Email = Annotated[EmailStr, AfterValidator(lambda email: email.lower())]
+Phone = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=40), AfterValidator(validate_phone)
+]
 StudioName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80)]
 Currency = Annotated[
     str,
@@ -50,6 +62,8 @@ class StudioFields(RequestModel):
     name: StudioName | MISSING = MISSING
     currency: Currency | MISSING = MISSING
     time_zone: TimeZone | MISSING = MISSING
+    contact_phone: Phone | MISSING | None = MISSING
+    contact_email: Email | MISSING | None = MISSING
 
 
 class StudioUpdate(StudioFields):
@@ -62,6 +76,8 @@ class StudioRead(RecordRead):
     currency: str
     time_zone: str
     logo_id: UUID | None
+    contact_phone: str | None
+    contact_email: str | None
     plan: Plan
 
     @computed_field
@@ -72,7 +88,9 @@ class StudioRead(RecordRead):
 class MemberRead(RecordRead):
     studio_id: UUID
     email: str
+    display_name: str | None
     role: MemberRole
+    is_active: bool
 
 
 class StudioChange(RecordChange):

@@ -1,11 +1,9 @@
 from uuid import UUID, uuid4
 
 from pydantic import MISSING
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from corbel.auth.service import Identity
-from corbel.database import acquire_advisory_lock
+from corbel.auth.service import Identity, lock_membership
 from corbel.errors import ConflictError, NotFoundError
 from corbel.media.attachments import attach_media, mark_media_deleted
 from corbel.media.models import Media, OwnerType
@@ -17,8 +15,7 @@ from corbel.sync.writes import StudioWrite
 
 
 async def create_studio(session: AsyncSession, identity: Identity, body: StudioCreate) -> Studio:
-    await acquire_advisory_lock(session, f"membership:{identity.account_id}")
-    member = await session.scalar(select(Member).where(Member.auth_subject == identity.account_id))
+    member = await lock_membership(session, identity)
     if existing_studio := await session.get(Studio, body.id):
         if member is None or member.studio_id != body.id:
             raise NotFoundError("not_found", f"studios has no record with id={body.id}")
@@ -28,16 +25,22 @@ async def create_studio(session: AsyncSession, identity: Identity, body: StudioC
 
     studio = Studio(**body.model_dump())
     await insert_studio(session, studio)
-    session.add(
-        Member(
-            id=uuid4(),
-            studio_id=studio.id,
-            auth_subject=identity.account_id,
-            email=identity.email,
-            role=MemberRole.OWNER,
-        )
-    )
+    add_member(session, studio, identity, MemberRole.OWNER)
     return studio
+
+
+def add_member(
+    session: AsyncSession, studio: Studio, identity: Identity, role: MemberRole
+) -> Member:
+    member = Member(
+        id=uuid4(),
+        studio_id=studio.id,
+        auth_subject=identity.account_id,
+        email=identity.email,
+        role=role,
+    )
+    session.add(member)
+    return member
 
 
 async def update_studio(write: StudioWrite, body: StudioUpdate) -> Studio:

@@ -1,6 +1,7 @@
 """A member's write transaction: record lookup within the studio, and idempotency."""
 
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Concatenate, ParamSpec, TypeVar, cast
 from uuid import UUID
@@ -104,12 +105,13 @@ class StudioWrite:
 async def begin_write(
     session: AsyncSession, member: Member, idempotency_key: str | None = None
 ) -> StudioWrite:
-    studio = await lock_studio(session, member.studio_id)
-    # The membership can change between authentication and the lock.
-    current_member = await session.get(Member, member.id)
-    if current_member is None or current_member.auth_subject is None:
-        raise UnauthorizedError("membership_ended", f"member_id={member.id} left the studio")
-    return StudioWrite(session, studio, current_member, idempotency_key)
+    # The membership can end, and the studio be purged, between authentication and the lock.
+    with suppress(NotFoundError):
+        studio = await lock_studio(session, member.studio_id)
+        current_member = await session.get_one(Member, member.id)
+        if current_member.is_active:
+            return StudioWrite(session, studio, current_member, idempotency_key)
+    raise UnauthorizedError("membership_ended", f"member_id={member.id} left the studio")
 
 
 def build_not_found_error(model: type[StudioRecord], record_id: UUID) -> NotFoundError:

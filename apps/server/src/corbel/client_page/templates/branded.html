@@ -21,6 +21,18 @@
 
 {% block footer %}
 <footer class="container page-footer">
+  {% if link.studio.contact_phone or link.studio.contact_email %}
+  <address class="studio-contact">
+    <strong>Contact <bdi>{{ link.studio.name }}</bdi></strong>
+    {% if link.studio.contact_phone %}
+    <a href="{{ link.studio.contact_phone_url }}">{{ link.studio.contact_phone }}</a>
+    {% endif %}
+    {% if link.studio.contact_email %}
+    <a href="mailto:{{ link.studio.contact_email | urlencode | replace('%40', '@') }}">{{ link.studio.contact_email }}</a>
+    {% endif %}
+  </address>
+  {% endif %}
   <p>Shared privately by <bdi>{{ link.studio.name }}</bdi>.</p>
+  <a class="privacy-link" href="/privacy">Privacy</a>
 </footer>
 {% endblock %}

@@ -1,0 +1,23 @@
+.privacy {
+  padding-block: 48px 64px;
+}
+.privacy h1 {
+  margin-bottom: 12px;
+}
+.privacy h2 {
+  margin-block: 32px 12px;
+  padding-top: 24px;
+  border-top: 1px solid var(--border);
+}
+.privacy dt {
+  margin-top: 16px;
+  font-weight: 600;
+}
+.privacy-link {
+  padding-block: 16px;
+}
+@media print {
+  .privacy-link {
+    display: none;
+  }
+}
