@@ -3,6 +3,7 @@ import ExternalLink from "lucide-react-native/icons/external-link"
 import Link from "lucide-react-native/icons/link"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import Share from "lucide-react-native/icons/share"
+import Wallet from "lucide-react-native/icons/wallet"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 
@@ -104,6 +105,13 @@ function LinkControls({ project }: { project: ProjectSummary }): ReactNode {
           isOn={!isOff}
           disabled={changeSettings.isPending}
           onChange={(shareEnabled) => changeSettings.run({ shareEnabled })}
+        />
+        <SwitchRow
+          title="Show fees to client"
+          glyph={Wallet}
+          isOn={settings.showFeesToClient}
+          disabled={changeSettings.isPending}
+          onChange={(showFeesToClient) => changeSettings.run({ showFeesToClient })}
         />
         <ListRow
           title="Regenerate link"

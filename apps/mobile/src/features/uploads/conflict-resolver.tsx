@@ -2,11 +2,18 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/text"
-import { useRecord } from "@/features/workspace/use-records"
+import { decodeAmount, formatAmount } from "@/features/fees/amounts"
+import { useRecord, useStudio } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatShortDate } from "@/lib/dates"
 
 import { FailureActions, type Remedy, type ResolverProps } from "./failure-actions"
+
+const FIELD_LABELS: Record<string, string> = {
+  baseAmount: "Amount received, apart from payments",
+  baseDate: "Received date",
+  billedAmount: "Amount billed",
+}
 
 /** Turns an identifier such as `siteAddress` or `projectId` into "Site address" or "Project". */
 function formatIdentifier(identifier: string): string {
@@ -17,6 +24,7 @@ function formatIdentifier(identifier: string): string {
 /** Shows both versions of each field that a teammate also changed. */
 export function ConflictResolver({ operation, failure }: ResolverProps): ReactNode {
   const { recovery, view } = useWorkspace()
+  const currency = useStudio()?.currency ?? ""
   // Renders again when the pull delivers the teammate's version.
   useRecord(operation.recordType, operation.recordId)
 
@@ -27,6 +35,8 @@ export function ConflictResolver({ operation, failure }: ResolverProps): ReactNo
     if (fieldName === "projectId")
       return view.findRecord("project", value)?.name ?? "A deleted project"
     if (fieldName === "status") return formatIdentifier(value)
+    if (/amount$/i.test(fieldName))
+      return `${formatAmount(decodeAmount(value), currency)} ${currency}`
     return /date$/i.test(fieldName) ? formatShortDate(value) : value
   }
 
@@ -38,7 +48,7 @@ export function ConflictResolver({ operation, failure }: ResolverProps): ReactNo
     <FailureActions operation={operation} message={failure.message} remedies={remedies}>
       {recovery.listConflicts(operation).map(({ fieldName, localValue, serverValue }) => (
         <View key={fieldName} className="rounded-xl bg-muted p-3.5">
-          <Text variant="label">{formatIdentifier(fieldName)}</Text>
+          <Text variant="label">{FIELD_LABELS[fieldName] ?? formatIdentifier(fieldName)}</Text>
           <Text variant="caption" className="mt-2">
             Yours
           </Text>

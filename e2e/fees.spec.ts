@@ -1,0 +1,48 @@
+import { expect } from "@playwright/test"
+
+import { postMilestone, postPayment, showFeesToClient } from "../testing/fees"
+import { getClientUrl } from "../testing/studio-client"
+import { listAccessibilityViolations, test } from "./fixtures"
+
+test.beforeEach(({ owner, project }) => showFeesToClient(owner, project))
+
+test("acceptance 9: the client sees a balance of 700.00", async ({ page, owner, project }) => {
+  await postPayment(owner, await postMilestone(owner, project, { billedAmount: "1000" }), "800")
+  await postMilestone(owner, project, { name: "Working drawings", billedAmount: "500" })
+
+  await page.goto(getClientUrl(project))
+
+  await expect(page.getByRole("region", { name: "Fees" })).toContainText("Balance 700.00")
+})
+
+test("a second page of milestones keeps the totals of all", async ({ page, owner, project }) => {
+  for (let number = 1; number <= 13; number++) {
+    await postMilestone(owner, project, { name: `Stage ${number}` })
+  }
+  await page.goto(getClientUrl(project))
+
+  await page.getByRole("link", { name: "More milestones" }).click()
+
+  await expect(page.getByRole("heading", { level: 3 })).toHaveText(["Stage 13"])
+  await expect(page.getByText("Balance 13,000.00")).toBeVisible()
+})
+
+test("the longest name and amount are accessible on a small phone", async ({
+  page,
+  owner,
+  project,
+}) => {
+  const name = "<b>{{ 7*7 }}</b>".padEnd(120, "W")
+  await postMilestone(owner, project, {
+    name,
+    billedAmount: "999999999999.99",
+    billedDate: "2026-09-30",
+  })
+  await page.setViewportSize({ width: 320, height: 568 })
+
+  await page.goto(getClientUrl(project))
+
+  await expect(page.getByRole("heading", { name })).toBeVisible()
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320)
+  expect(await listAccessibilityViolations(page)).toEqual([])
+})
