@@ -1,5 +1,25 @@
+import { useNavigation } from "@react-navigation/native"
+import Bell from "lucide-react-native/icons/bell"
 import type { ReactNode } from "react"
 
+import { Banner } from "@/components/ui/banner"
+
+import { useActivity } from "./use-activity"
+
 export function ActivityBanner(): ReactNode {
-  return null
+  const navigation = useNavigation()
+  const { unreadEntries } = useActivity()
+  const [latest] = unreadEntries
+  if (!latest) return null
+  return (
+    <Banner
+      glyph={Bell}
+      message={
+        unreadEntries.length === 1
+          ? `“${latest.title}” was ${latest.status}.`
+          : `${unreadEntries.length} new updates on your approval requests.`
+      }
+      onPress={() => navigation.navigate("Home", { screen: "Activity" })}
+    />
+  )
 }

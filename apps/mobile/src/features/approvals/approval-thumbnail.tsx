@@ -1,0 +1,25 @@
+import FileText from "lucide-react-native/icons/file-text"
+import SwatchBook from "lucide-react-native/icons/swatch-book"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { Icon } from "@/components/ui/icon"
+import { MediaImage } from "@/features/photos/media-image"
+import { useRecord } from "@/features/workspace/use-records"
+
+import type { Approval } from "./approval-rules"
+
+export function ApprovalThumbnail({ approval }: { approval: Approval }): ReactNode {
+  const revision = useRecord("drawingRevision", approval.revisionId)
+  const previewId = revision?.hasPreview ? revision.mediaId : undefined
+  const mediaId = approval.chosenPhotoId ?? approval.photoIds[0] ?? previewId
+  return (
+    <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-[10px] border border-border bg-muted">
+      {mediaId ? (
+        <MediaImage mediaId={mediaId} width={400} className="h-full w-full" />
+      ) : (
+        <Icon glyph={approval.type === "drawing" ? FileText : SwatchBook} color="muted-foreground" />
+      )}
+    </View>
+  )
+}
