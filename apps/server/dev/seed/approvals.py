@@ -1,5 +1,65 @@
-from dev.api_client import ApiClient, Json
+"""The demo studio's approval requests, and the API calls that create one."""
+
+from dev.api_client import ApiClient, Json, generate_id
+from dev.seed.demo_media import read_photo
+
+# The decision and comment on the current revision of each sheet number.
+DRAWING_DECISIONS = {
+    "E-101": ("rejected", "Please add a light over the stair."),
+    "A-101": ("approved", "Happy with the wider kitchen."),
+}
 
 
 def seed_approvals(client: ApiClient, projects: dict[str, Json]) -> None:
-    pass
+    project = projects["Courtyard House"]
+    drawings = {drawing["sheetNumber"]: drawing for drawing in client.list_records("drawing")}
+    labels = {record["id"]: record["label"] for record in client.list_records("drawingRevision")}
+    for sheet_number, (decision, comment) in DRAWING_DECISIONS.items():
+        revision_id = drawings[sheet_number]["currentRevisionId"]
+        title = f"{drawings[sheet_number]['title']}, Rev {labels[revision_id]}"
+        approval = create_approval(
+            client, project, type="drawing", title=title, revisionId=revision_id
+        )
+        form = {"decision": decision, "name": project["clientName"], "comment": comment}
+        path = build_request_path(project, approval)
+        client.post(path, data=form, follow_redirects=True).raise_for_status()
+
+    photos_by_label = {
+        "White marble": read_photo("material-marble"),
+        "Oak veneer": read_photo("material-oak-veneer"),
+    }
+    create_choice(client, project, photos_by_label, description="Both are within the budget.")
+
+
+def build_request_path(project: Json, approval: Json) -> str:
+    return f"/c/{project['shareToken']}/approvals/{approval['id']}"
+
+
+def build_approval_body(project: Json, **fields: object) -> Json:
+    return {
+        "id": generate_id(),
+        "projectId": project["id"],
+        "type": "material",
+        "title": "Bar counter finish",
+        "description": "",
+        "photoIds": [],
+        **fields,
+    }
+
+
+def create_approval(client: ApiClient, project: Json, **fields: object) -> Json:
+    return client.post_json("/approvals", **build_approval_body(project, **fields))
+
+
+def create_choice(
+    client: ApiClient, project: Json, photos_by_label: dict[str, bytes], **fields: object
+) -> Json:
+    """Create a material request whose photos are alternatives."""
+    approval_id = generate_id()
+    labels = {
+        client.upload_media("approval", approval_id, photo): label
+        for label, photo in photos_by_label.items()
+    }
+    return create_approval(
+        client, project, id=approval_id, photoIds=list(labels), optionLabels=labels, **fields
+    )

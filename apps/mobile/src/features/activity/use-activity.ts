@@ -31,7 +31,10 @@ export function useActivity(): Activity {
   const joinedAt = useCurrentMember()?.createdAt
   const stored = useStoredValue<string>("activity-read-until")
   const readUntil = stored.isLoading ? undefined : (stored.value ?? joinedAt)
-  const entries = useMemo(() => approvals.filter(isActivityEntry).sort(compareApprovals), [approvals])
+  const entries = useMemo(
+    () => approvals.filter(isActivityEntry).sort(compareApprovals),
+    [approvals],
+  )
   const unreadEntries = useMemo(
     () => entries.filter((entry) => isNewerThan(entry, readUntil)),
     [entries, readUntil],

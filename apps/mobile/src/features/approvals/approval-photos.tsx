@@ -15,7 +15,8 @@ import type { Approval } from "./approval-rules"
 export function ApprovalPhotos({ approval }: { approval: Approval }): ReactNode {
   const navigation = useNavigation()
   const { photoIds, optionLabels, title } = approval
-  if (Object.keys(optionLabels).length === 0) return <PhotoGallery photoIds={photoIds} title={title} />
+  if (Object.keys(optionLabels).length === 0)
+    return <PhotoGallery photoIds={photoIds} title={title} />
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {photoIds.map((photoId, index) => (

@@ -78,7 +78,9 @@ function CompactRow({ approval, caption, isUnread }: Props): ReactNode {
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <StatusBadge approval={approval} />
           <Text variant="secondary" className="shrink">
-            {isWaiting(approval) ? summarizeRequest(approval) : formatDateTime(getStatusTime(approval))}
+            {isWaiting(approval)
+              ? summarizeRequest(approval)
+              : formatDateTime(getStatusTime(approval))}
           </Text>
         </View>
         {chosenLabel ? <Text variant="label">Chose {chosenLabel}</Text> : null}

@@ -31,7 +31,11 @@ export function ApprovalScreen({ route }: ScreenProps<"Approval">): ReactNode {
   const chosenLabel = findChosenLabel(approval)
   return (
     <Screen>
-      <ScreenHeader leading="back" title={`${TYPE_LABELS[approval.type]} approval`} subtitle={project.name} />
+      <ScreenHeader
+        leading="back"
+        title={`${TYPE_LABELS[approval.type]} approval`}
+        subtitle={project.name}
+      />
       <ScrollView contentContainerStyle={{ gap: 16, paddingHorizontal: 16, paddingBottom }}>
         <ApprovalSyncBanner approval={approval} />
         <View className="gap-2 pt-1">
@@ -51,7 +55,9 @@ export function ApprovalScreen({ route }: ScreenProps<"Approval">): ReactNode {
               {approval.responderName ?? "The client"}{" "}
               {chosenLabel ? `chose ${chosenLabel}` : `${approval.status} this`}
             </Text>
-            {approval.responderComment ? <Text selectable>“{approval.responderComment}”</Text> : null}
+            {approval.responderComment ? (
+              <Text selectable>“{approval.responderComment}”</Text>
+            ) : null}
           </View>
         )}
         <WithdrawalNote approval={approval} />

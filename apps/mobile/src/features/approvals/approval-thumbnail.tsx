@@ -18,7 +18,10 @@ export function ApprovalThumbnail({ approval }: { approval: Approval }): ReactNo
       {mediaId ? (
         <MediaImage mediaId={mediaId} width={400} className="h-full w-full" />
       ) : (
-        <Icon glyph={approval.type === "drawing" ? FileText : SwatchBook} color="muted-foreground" />
+        <Icon
+          glyph={approval.type === "drawing" ? FileText : SwatchBook}
+          color="muted-foreground"
+        />
       )}
     </View>
   )

@@ -36,7 +36,13 @@ export function ApprovalsTab({ projectId }: { projectId: string }): ReactNode {
         approvals.length > 0 ? (
           <View className="flex-row flex-wrap items-center justify-between gap-2 py-1">
             <Text variant="secondary">{waitingCount || "Nothing"} waiting for the client</Text>
-            <Button label="New request" glyph={Plus} variant="secondary" size="compact" onPress={openForm} />
+            <Button
+              label="New request"
+              glyph={Plus}
+              variant="secondary"
+              size="compact"
+              onPress={openForm}
+            />
           </View>
         ) : null
       }

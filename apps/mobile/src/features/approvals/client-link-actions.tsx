@@ -28,7 +28,9 @@ export function ClientLinkActions({ approval, project }: Props): ReactNode {
   const isDecided = approval.respondedAt !== null
   const isPublished = approval.isConfirmed && project.isConfirmed
   const open = useAction(() =>
-    isDecided ? launcher.openUrl(url) : sharing.shareText(buildClientMessage(approval, project, url)),
+    isDecided
+      ? launcher.openUrl(url)
+      : sharing.shareText(buildClientMessage(approval, project, url)),
   )
 
   if (isPublished && !project.shareEnabled) {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
-import Info from "lucide-react-native/icons/info"
 import FileText from "lucide-react-native/icons/file-text"
+import Info from "lucide-react-native/icons/info"
 import type { ReactNode } from "react"
 
 import { Banner } from "@/components/ui/banner"

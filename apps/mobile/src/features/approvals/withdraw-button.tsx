@@ -14,7 +14,11 @@ export function WithdrawButton({ approval }: { approval: Approval }): ReactNode 
   const [isConfirming, setIsConfirming] = useState(false)
   return (
     <>
-      <Button label="Withdraw request" variant="destructive" onPress={() => setIsConfirming(true)} />
+      <Button
+        label="Withdraw request"
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           title={`Withdraw “${approval.title}”?`}
