@@ -8,5 +8,9 @@ export interface ViewCapture {
 }
 
 export const deviceViewCapture: ViewCapture = {
-  captureView: (view) => captureRef(view, { format: "jpg", quality: 0.9 }),
+  async captureView(view) {
+    const result = await captureRef(view, { format: "jpg", quality: 0.9 })
+    // iOS returns a path, and Android a URI.
+    return result.startsWith("/") ? `file://${result}` : result
+  },
 }

@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
+import { OpenSnagsBadge } from "@/features/snags/snag-badges"
 import { SyncBadge } from "@/features/workspace/sync-badge"
 import { formatRelativeDate } from "@/lib/dates"
 
@@ -34,6 +35,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactNode
         <Text variant="secondary" numberOfLines={1} className="shrink grow">
           {project.clientName}
         </Text>
+        <OpenSnagsBadge projectId={project.id} />
         <SyncBadge syncState={project.syncState} />
       </View>
     </Touchable>

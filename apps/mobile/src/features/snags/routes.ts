@@ -1,3 +1,21 @@
 import type { RouteDefinition } from "@/lib/routes"
 
-export const snagRoutes: RouteDefinition[] = []
+import { EditSnagScreen } from "./edit-snag-screen"
+import { NewSnagScreen } from "./new-snag-screen"
+import { SnagScreen } from "./snag-screen"
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      NewSnag: { projectId: string }
+      Snag: { snagId: string }
+      EditSnag: { snagId: string }
+    }
+  }
+}
+
+export const snagRoutes: RouteDefinition[] = [
+  { name: "NewSnag", component: NewSnagScreen, presentation: "modal" },
+  { name: "Snag", component: SnagScreen, presentation: "card" },
+  { name: "EditSnag", component: EditSnagScreen, presentation: "modal" },
+]

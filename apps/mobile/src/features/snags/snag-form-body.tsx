@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { FormBody } from "@/components/form/form-body"
+import { LeaveDialog } from "@/components/form/leave-guard"
+import { Button } from "@/components/ui/button"
+import { showToast } from "@/components/ui/toast"
+import { PhotoField } from "@/features/photos/photo-field"
+
+import { SnagFields } from "./snag-fields"
+import type { SnagFormValues } from "./snag-form"
+import { type SnagFormOptions, useSnagForm } from "./use-snag-form"
+import { useSnagSuggestions } from "./use-snag-suggestions"
+
+const NEW_SNAG_LEAVE_DIALOG = {
+  title: "Leave this snag?",
+  message: "It isn't saved yet. Keep it on this phone to finish later, or discard it.",
+  canFinishLater: true,
+}
+
+interface Props extends SnagFormOptions {
+  /** Offers "Save and add another", and is called with the saved values. */
+  onAddAnother?: (values: SnagFormValues) => void
+}
+
+export function SnagFormBody({ onAddAnother, ...options }: Props): ReactNode {
+  const navigation = useNavigation()
+  const { projectId, snag } = options
+  const { form, photos, guard, save, errorMessage, discardDraft } = useSnagForm(options)
+  const suggestions = useSnagSuggestions(projectId, snag?.id)
+
+  function closeForm(): void {
+    // The new row can be below the fold, or outside the list's filters.
+    if (!snag) showToast("Snag saved")
+    navigation.goBack()
+  }
+
+  return (
+    <>
+      <FormBody
+        errorMessage={errorMessage}
+        footer={
+          <View className="flex-row gap-2">
+            {onAddAnother && (
+              <Button
+                label="Save and add another"
+                variant="secondary"
+                className="shrink grow px-4"
+                disabled={photos.isAdding || save.isPending}
+                onPress={() => save.run(onAddAnother)}
+              />
+            )}
+            <Button
+              label={snag ? "Save changes" : "Save"}
+              className="grow"
+              disabled={photos.isAdding}
+              isBusy={save.isPending}
+              onPress={() => save.run(closeForm)}
+            />
+          </View>
+        }
+      >
+        <PhotoField field={photos} />
+        <SnagFields form={form} suggestions={suggestions} />
+      </FormBody>
+      <LeaveDialog guard={guard} onDiscard={discardDraft} {...(!snag && NEW_SNAG_LEAVE_DIALOG)} />
+    </>
+  )
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native"
+import { memo, type ReactNode } from "react"
+import { View } from "react-native"
+
+import { Text } from "@/components/ui/text"
+import { Touchable } from "@/components/ui/touchable"
+import { MediaImage } from "@/features/photos/media-image"
+import { SyncBadge } from "@/features/workspace/sync-badge"
+
+import { SnagDateBadge } from "./snag-badges"
+import { formatSnagNumber, isOpen, type Snag } from "./snag-rules"
+
+export const SnagRow = memo(function SnagRow({ snag }: { snag: Snag }): ReactNode {
+  const navigation = useNavigation()
+  const number = formatSnagNumber(snag)
+  const [photoId] = isOpen(snag) ? snag.photoIds : snag.afterPhotoIds
+  return (
+    <Touchable
+      className="flex-row gap-3 border-b border-border py-3"
+      onPress={() => navigation.navigate("Snag", { snagId: snag.id })}
+    >
+      <View className="h-[84px] w-[84px] overflow-hidden rounded-xl bg-muted">
+        {photoId !== undefined && <MediaImage mediaId={photoId} width={400} className="flex-1" />}
+      </View>
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {number !== null && (
+            <Text variant="strong" className="text-muted-foreground">{`${number} `}</Text>
+          )}
+          {snag.description}
+        </Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {[snag.location, snag.contractorName].filter(Boolean).join(" · ")}
+        </Text>
+        <View className="mt-2 flex-row flex-wrap gap-1.5">
+          <SnagDateBadge snag={snag} />
+          <SyncBadge syncState={snag.syncState} />
+        </View>
+      </View>
+    </Touchable>
+  )
+})
