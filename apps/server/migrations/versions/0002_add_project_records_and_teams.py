@@ -216,27 +216,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "snags",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        "snag_counters",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("studio_id", sa.Uuid(), nullable=False),
-        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("latest_number", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["project_id"], ["projects.id"], name=op.f("fk_snags_project_id"), ondelete="CASCADE"
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_snag_counters_project_id"),
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
-            ["studio_id"], ["studios.id"], name=op.f("fk_snags_studio_id"), ondelete="CASCADE"
+            ["studio_id"],
+            ["studios.id"],
+            name=op.f("fk_snag_counters_studio_id"),
+            ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_snags")),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_snag_counters")),
     )
-    op.create_index(op.f("ix_snags_project_id"), "snags", ["project_id"], unique=False)
     op.create_index(
-        op.f("ix_snags_studio_id_change_sequence"),
-        "snags",
-        ["studio_id", "change_sequence"],
-        unique=False,
+        op.f("ix_snag_counters_studio_id"), "snag_counters", ["studio_id"], unique=False
     )
     op.create_table(
         "drawing_revisions",
@@ -302,6 +301,59 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_payments_studio_id_change_sequence"),
         "payments",
+        ["studio_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "snags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("contractor_name", sa.Text(), nullable=False),
+        sa.Column("contractor_contact", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("OPEN", "CLOSED", name="snagstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("after_photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("logged_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pin_revision_id", sa.Uuid(), nullable=True),
+        sa.Column("pin_page_number", sa.Integer(), nullable=True),
+        sa.Column("pin_x", sa.Double(), nullable=True),
+        sa.Column("pin_y", sa.Double(), nullable=True),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["members.id"], name=op.f("fk_snags_created_by")),
+        sa.ForeignKeyConstraint(
+            ["pin_revision_id"],
+            ["drawing_revisions.id"],
+            name=op.f("fk_snags_pin_revision_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_snags_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_snags_studio_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_snags")),
+    )
+    op.create_index(op.f("ix_snags_created_by"), "snags", ["created_by"], unique=False)
+    op.create_index("ix_snags_number", "snags", ["project_id", "number"], unique=True)
+    op.create_index(op.f("ix_snags_pin_revision_id"), "snags", ["pin_revision_id"], unique=False)
+    op.create_index(op.f("ix_snags_project_id"), "snags", ["project_id"], unique=False)
+    op.create_index(
+        op.f("ix_snags_studio_id_change_sequence"),
+        "snags",
         ["studio_id", "change_sequence"],
         unique=False,
     )

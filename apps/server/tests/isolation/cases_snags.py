@@ -1,5 +1,6 @@
 from dev.snag_requests import close_snag, create_snag, prepare_snag_body
 from tests.factories import build_photo
+from tests.snags.factories import create_pin
 
 PHOTO = build_photo()
 
@@ -18,6 +19,16 @@ def reference_before_photo(owner, project, caller):
     photo_ids = create_snag(owner, project, PHOTO)["photoIds"]
     body = prepare_snag_body(caller, caller.create_project(), PHOTO, photoIds=photo_ids)
     return {"url": "/snags", "json": body}
+
+
+def reference_revision_on_create(owner, project, caller):
+    body = prepare_snag_body(caller, caller.create_project(), PHOTO, pin=create_pin(owner, project))
+    return {"url": "/snags", "json": body}
+
+
+def reference_revision_on_edit(owner, project, caller):
+    snag = create_snag(caller, caller.create_project(), PHOTO)
+    return {"url": f"/snags/{snag['id']}", "json": {"pin": create_pin(owner, project)}}
 
 
 def target_snag(owner, project, caller):
@@ -45,6 +56,8 @@ CASES = [
     ("POST /snags", reference_project),
     ("POST /snags", reuse_snag_id),
     ("POST /snags", reference_before_photo),
+    ("POST /snags", reference_revision_on_create),
+    ("PATCH /snags/{snag_id}", reference_revision_on_edit),
     ("PATCH /snags/{snag_id}", target_snag),
     ("DELETE /snags/{snag_id}", target_snag),
     ("POST /snags/{snag_id}/close", target_open_snag),
