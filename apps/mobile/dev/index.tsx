@@ -8,6 +8,7 @@ import { createDeviceServices } from "@/services/device-services"
 import type { Services } from "@/services/services"
 
 import { createBrowserStandIns } from "./browser/stand-ins"
+import { createFakeBilling } from "./fake-billing"
 
 import "../global.css"
 
@@ -17,7 +18,8 @@ function getApiUrl(): string {
 }
 
 async function createServices(): Promise<Services> {
-  const services = createDeviceServices(getApiUrl())
+  const deviceServices = createDeviceServices(getApiUrl())
+  const services = { ...deviceServices, billing: createFakeBilling(deviceServices) }
   return Platform.OS === "web" ? { ...services, ...(await createBrowserStandIns()) } : services
 }
 

@@ -7,6 +7,7 @@ import type { Glyph } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
 import { StudioLogo } from "@/features/studio/studio-logo"
+import { getMemberName } from "@/features/team/team-rules"
 import { useCurrentMember, useStudio } from "@/features/workspace/use-records"
 import { mergeClasses } from "@/lib/class-names"
 
@@ -35,7 +36,7 @@ export function DrawerContent({ destinations, state, navigation }: Props): React
           {studio?.name}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
-          {member?.email}
+          {member && getMemberName(member)}
         </Text>
       </View>
       {destinations.map(({ name, glyph, badge }, index) => (

@@ -4,11 +4,12 @@ import { useStore } from "zustand"
 
 import { MessageScreen } from "@/components/layout/message-screen"
 import { Button } from "@/components/ui/button"
+import { DataDeletedScreen } from "@/features/session/data-deleted-screen"
 import { MembershipEndedScreen } from "@/features/session/membership-ended-screen"
 import { SessionContext, useSessionManager } from "@/features/session/session-context"
 import { SessionManager } from "@/features/session/session-manager"
 import { SignInScreen } from "@/features/session/sign-in-screen"
-import { StudioSetupScreen } from "@/features/studio/studio-setup-screen"
+import { StudioChoiceScreen } from "@/features/studio/studio-choice-screen"
 import { WorkspaceProvider } from "@/features/workspace/workspace-context"
 import { useServices } from "@/services/services-context"
 
@@ -51,9 +52,11 @@ function SessionScreen(): ReactNode {
     case "signedOut":
       return <SignInScreen expiredEmail={session.expiredEmail} />
     case "withoutStudio":
-      return <StudioSetupScreen email={session.email} api={session.api} />
+      return <StudioChoiceScreen email={session.email} api={session.api} />
     case "membershipEnded":
       return <MembershipEndedScreen unsyncedTitles={session.unsyncedTitles} />
+    case "dataDeleted":
+      return <DataDeletedScreen scope={session.scope} />
     case "ready":
       return (
         <WorkspaceProvider workspace={session.workspace}>

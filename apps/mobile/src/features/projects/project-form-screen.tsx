@@ -13,6 +13,7 @@ import { Chips } from "@/components/ui/chips"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
+import { UpgradeSheet } from "@/features/plans/upgrade-sheet"
 import { HandoverSummary } from "@/features/snags/handover-summary"
 import { useRecord } from "@/features/workspace/use-records"
 import type { ScreenProps } from "@/lib/routes"
@@ -23,7 +24,7 @@ import { useProjectForm } from "./use-project-form"
 export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactNode {
   // Edits are compared with the project as it was when the form opened.
   const [original] = useState(useRecord("project", route.params.projectId))
-  const { form, guard, save, deleteAndLeave } = useProjectForm(
+  const { form, guard, save, upgradePrompt, deleteAndLeave } = useProjectForm(
     original,
     route.params.isForVisit ?? false,
   )
@@ -34,7 +35,7 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
     <Screen>
       <ScreenHeader leading="close" title={original ? "Edit project" : "New project"} />
       <FormBody
-        errorMessage={save.errorMessage}
+        errorMessage={save.errorMessage ?? upgradePrompt.resumeSave.errorMessage}
         footer={
           <Button
             label={original ? "Save changes" : "Create project"}
@@ -96,6 +97,13 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
         )}
       </FormBody>
       <LeaveDialog guard={guard} />
+      {upgradePrompt.isOpen && (
+        <UpgradeSheet
+          projectId={original?.id}
+          onResolved={upgradePrompt.resumeSave.run}
+          onClose={upgradePrompt.close}
+        />
+      )}
       {original && isConfirmingDelete && (
         <ConfirmDialog
           title={`Delete ${original.name}?`}

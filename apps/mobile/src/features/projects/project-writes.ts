@@ -44,6 +44,11 @@ export function updateProject(
   return writer.updateRecord(projectCollection, project, changes)
 }
 
+export function archiveProject({ writer }: Workspace, project: Project): Promise<void> {
+  const options = { changeLabel: "Archived" }
+  return writer.updateRecord(projectCollection, project, { status: "archived" }, options)
+}
+
 export function deleteProject({ writer }: Workspace, project: Project): Promise<void> {
   const clientNotice = `The client still sees ${project.name} until its deletion syncs.`
   return writer.deleteRecord(

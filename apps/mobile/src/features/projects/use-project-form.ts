@@ -1,8 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { StackActions, useNavigation } from "@react-navigation/native"
+import { useState } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 
 import { type LeaveGuard, useLeaveGuard } from "@/components/form/leave-guard"
+import { canActivateProject } from "@/features/plans/plan-rules"
+import { useRecords, useStudio } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { type Action, useAction } from "@/lib/use-action"
 import { useServices } from "@/services/services-context"
@@ -15,6 +18,7 @@ interface ProjectForm {
   form: UseFormReturn<ProjectFormValues>
   guard: LeaveGuard
   save: Action
+  upgradePrompt: { isOpen: boolean; close: () => void; resumeSave: Action }
   deleteAndLeave: (project: Project) => Promise<void>
 }
 
@@ -32,6 +36,8 @@ export function useProjectForm(original: Project | null, isForVisit: boolean): P
     },
   })
   const guard = useLeaveGuard(form.formState.isDirty)
+  const canActivate = canActivateProject(useStudio(), useRecords("project"))
+  const [isPromptOpen, setIsPromptOpen] = useState(false)
 
   async function saveAndLeave(values: ProjectFormValues): Promise<void> {
     const projectId = original?.id ?? idGenerator.generateRecordId()
@@ -43,11 +49,27 @@ export function useProjectForm(original: Project | null, isForVisit: boolean): P
     else navigation.dispatch(buildShowProjectAction(projectId))
   }
 
+  async function saveWithinPlan(values: ProjectFormValues): Promise<void> {
+    const isActivating = values.status === "active" && original?.status !== "active"
+    if (isActivating && !canActivate) setIsPromptOpen(true)
+    else await saveAndLeave(values)
+  }
+
   async function deleteAndLeave(project: Project): Promise<void> {
     await deleteProject(workspace, project)
     guard.allowLeaving()
     navigation.dispatch(StackActions.popToTop())
   }
 
-  return { form, guard, save: useAction(() => form.handleSubmit(saveAndLeave)()), deleteAndLeave }
+  return {
+    form,
+    guard,
+    save: useAction(() => form.handleSubmit(saveWithinPlan)()),
+    upgradePrompt: {
+      isOpen: isPromptOpen,
+      close: () => setIsPromptOpen(false),
+      resumeSave: useAction(() => form.handleSubmit(saveAndLeave)()),
+    },
+    deleteAndLeave,
+  }
 }

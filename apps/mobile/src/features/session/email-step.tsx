@@ -3,7 +3,6 @@ import Info from "lucide-react-native/icons/info"
 import type { ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
-import { z } from "zod"
 
 import { FormTextField } from "@/components/form/form-text-field"
 import { Banner, ErrorBanner } from "@/components/ui/banner"
@@ -11,10 +10,8 @@ import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import { useAction } from "@/lib/use-action"
 
-import { emailSchema } from "./credentials"
+import { EMAIL_INPUT_PROPS, emailFormSchema } from "./credentials"
 import { useSessionManager } from "./session-context"
-
-const formSchema = z.object({ email: emailSchema })
 
 interface Props {
   defaultEmail: string
@@ -25,7 +22,7 @@ interface Props {
 export function EmailStep({ defaultEmail, isSessionExpired, onCodeSent }: Props): ReactNode {
   const manager = useSessionManager()
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: defaultEmail },
   })
   const sendCode = useAction(() =>
@@ -56,10 +53,8 @@ export function EmailStep({ defaultEmail, isSessionExpired, onCodeSent }: Props)
           name="email"
           label="Email"
           placeholder="you@studio.com"
-          inputMode="email"
+          {...EMAIL_INPUT_PROPS}
           autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
           returnKeyType="send"
           onSubmitEditing={() => sendCode.run()}
         />

@@ -12,7 +12,7 @@ export function MembershipEndedScreen({ unsyncedTitles }: { unsyncedTitles: stri
   return (
     <MessageScreen
       title="You're no longer in this studio"
-      message="Its projects and photos have been removed from this phone."
+      message="You were removed, or the studio was deleted. Its projects and photos are no longer on this phone."
     >
       {unsyncedTitles.length > 0 && (
         <Banner
@@ -22,7 +22,7 @@ export function MembershipEndedScreen({ unsyncedTitles }: { unsyncedTitles: stri
           className="mb-4 self-stretch"
         />
       )}
-      <Button label="Back to sign-in" onPress={() => manager.restoreSession()} />
+      <Button label="Continue" className="px-10" onPress={() => manager.restoreSession()} />
     </MessageScreen>
   )
 }

@@ -19,6 +19,7 @@ async function setUpSession() {
   const project = await owner.createProject()
   const phone = new TestPhone()
   const manager = new SessionManager(phone.createServices())
+  await manager.restoreSession()
   return { owner, project, phone, manager, workspace: await signIn(manager, owner) }
 }
 
@@ -59,10 +60,67 @@ test("an interrupted download after signing in again deletes nothing", async () 
   phone.network.setOnline(true)
   await waitUntilIdle(workspace)
 
-  expect(phone.network.requests.filter((route) => route.startsWith("DELETE"))).toEqual([
-    "DELETE /auth/session",
-  ])
+  expect(phone.network.requests.filter((route) => route.startsWith("DELETE"))).toEqual([])
   expect(workspace.view.listRecords("visit")).toMatchObject([visit])
+})
+
+test("signing out removes the confirmed records and the image cache", async () => {
+  const { phone, manager } = await setUpSession()
+
+  await manager.signOut()
+
+  expect([...phone.storage.values.values()].join()).not.toContain("Courtyard House")
+  expect(phone.imageCache.clearImages).toHaveBeenCalled()
+})
+
+test("an offline sign-out revokes its token at the next contact", async () => {
+  const context = await setUpSession()
+  const tokenHolder = Object.assign(new StudioClient(), { token: context.phone.token })
+
+  await signOutWithQueuedVisit(context)
+
+  const error = await waitUntil(() =>
+    tokenHolder.sendJson("GET", "/studio").then(() => null, String),
+  )
+  expect(error).toContain("invalid_token")
+})
+
+test("signing out succeeds when storage cannot be written", async () => {
+  const { phone, manager } = await setUpSession()
+  phone.storage.shouldFailWrite = () => true
+
+  await manager.signOut()
+  await manager.restoreSession()
+
+  expect(manager.store.getState()).toEqual({ status: "signedOut" })
+})
+
+test("a phone signed out from another device keeps only its unsynced work", async () => {
+  const context = await setUpSession()
+  const { owner, phone, manager } = context
+  phone.network.setOnline(false)
+  await saveVisit(context, { note: "Unsynced" })
+
+  await owner.sendJson("DELETE", "/auth/other-sessions")
+  phone.network.setOnline(true)
+  await waitUntil(() => manager.store.getState().status === "signedOut")
+
+  const storedText = [...phone.storage.values.values()].join()
+  expect(storedText).toContain("Unsynced")
+  expect(storedText).not.toContain("Courtyard House")
+})
+
+test("work kept at sign-out is named and removed once its membership has ended", async () => {
+  const context = await setUpSession()
+  const { owner, phone, manager } = context
+  await signOutWithQueuedVisit(context)
+  await owner.sendJson("DELETE", "/studio")
+
+  await manager.requestCode(owner.email)
+  await manager.verifyCode(owner.email, findLatestCode(await readMail(owner.email)))
+
+  expect(manager.store.getState().unsyncedTitles).toEqual([expect.stringContaining("Visit on")])
+  expect([...phone.storage.values.keys()].join()).not.toContain(owner.memberId)
 })
 
 describe("when the membership has ended", () => {
@@ -71,10 +129,7 @@ describe("when the membership has ended", () => {
     const { phone, manager } = context
     phone.network.setOnline(false)
     await saveVisit(context, { date: "2020-03-04", photoCount: 1 })
-    const init = { status: 401, headers: { "X-Corbel-Api": "1" } }
-    phone.network.interceptRequests("GET /sync", () =>
-      Response.json({ code: "membership_ended" }, init),
-    )
+    await context.owner.sendJson("DELETE", "/studio")
     phone.network.setOnline(true)
     await waitUntil(() => manager.store.getState().status === "membershipEnded")
     return context

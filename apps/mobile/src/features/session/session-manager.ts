@@ -2,33 +2,52 @@ import { createStore } from "zustand/vanilla"
 
 import { ApiConnection, readBody } from "@/api/api-connection"
 import type { Schemas } from "@/api/types"
+import { startPlanLimitRetries } from "@/features/plans/plan-limit-retry"
 import { createSerialQueue } from "@/lib/async-tasks"
 import type { Services } from "@/services/services"
-import { isUnsynced } from "@/sync/operation"
+import { ignoreStorageError } from "@/sync/member-storage"
 import { Workspace } from "@/sync/workspace"
 
+import {
+  listUnsyncedTitles,
+  removeEndedMemberships,
+  storeWorkspaceAccount,
+} from "./ended-memberships"
+import { Revocations } from "./revocations"
 import { readSession, removeSession, type StoredSession, writeSession } from "./session-storage"
+
+export type DeletionScope = "studio" | "account"
 
 export type SessionState =
   | { status: "loading" }
   | { status: "unreadable" }
   | { status: "signedOut"; expiredEmail?: string }
   | { status: "withoutStudio"; email: string; token: string; api: ApiConnection }
-  | { status: "ready"; workspace: Workspace; api: ApiConnection }
+  | { status: "ready"; workspace: Workspace; token: string; api: ApiConnection }
   | { status: "membershipEnded"; unsyncedTitles: string[] }
+  | { status: "dataDeleted"; scope: DeletionScope }
 
 /** Signs in and out, and opens the signed-in member's workspace. */
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: "loading" }))
   private readonly anonymousApi: ApiConnection
+  private readonly revocations: Revocations
   private readonly enqueue = createSerialQueue()
+  private unsubscribeFromNetwork: (() => void) | null = null
 
   constructor(private readonly services: Services) {
     this.anonymousApi = new ApiConnection(services, null)
+    this.revocations = new Revocations(services.storage, this.anonymousApi)
   }
 
   restoreSession(): Promise<void> {
     return this.enqueue(async () => {
+      void this.revocations.sendPendingRevocations()
+      this.unsubscribeFromNetwork ??= this.services.network.subscribeToConnectivity(
+        (isConnected) => {
+          if (isConnected) void this.revocations.sendPendingRevocations()
+        },
+      )
       try {
         const session = await readSession(this.services)
         this.setState(session ? await this.openSession(session) : { status: "signedOut" })
@@ -40,6 +59,7 @@ export class SessionManager {
 
   async requestCode(email: string): Promise<void> {
     await this.anonymousApi.client.POST("/auth/request-code", { body: { email } })
+    void this.revocations.sendPendingRevocations()
   }
 
   async verifyCode(email: string, code: string): Promise<void> {
@@ -58,23 +78,34 @@ export class SessionManager {
     return this.findWorkspace()
   }
 
-  /** Keeps unsynced work for this member's next sign-in. */
+  /** Keeps unsynced work for this member's next sign-in. If it rejects, the session still works. */
   signOut(): Promise<void> {
     return this.enqueue(async () => {
       const state = this.store.getState()
+      if (!("token" in state)) return
       await removeSession(this.services)
-      // Without a connection the token cannot be revoked, but its only copy is gone.
-      if ("api" in state) void Promise.allSettled([state.api.client.DELETE("/auth/session")])
-      try {
-        await this.findWorkspace()?.removeDownloadedData()
-      } finally {
-        this.setState({ status: "signedOut" })
-      }
+      await this.revocations.revokeToken(state.token)
+      await Promise.allSettled([this.findWorkspace()?.removeDownloadedData()])
+      this.setState({ status: "signedOut" })
+    })
+  }
+
+  /** Runs in the queue, so that the 401 which the deletion causes is not handled first. */
+  deleteData(scope: DeletionScope): Promise<void> {
+    return this.enqueue(async () => {
+      const state = this.store.getState()
+      if (!("api" in state)) return
+      await state.api.client.DELETE(`/${scope}`)
+      await this.closeSession({ status: "dataDeleted", scope })
     })
   }
 
   dispose(): Promise<void> {
-    return this.enqueue(async () => this.findWorkspace()?.close())
+    return this.enqueue(async () => {
+      this.unsubscribeFromNetwork?.()
+      this.unsubscribeFromNetwork = null
+      await this.findWorkspace()?.close()
+    })
   }
 
   private startSession(token: string, { email, member }: Schemas["SessionRead"]): Promise<void> {
@@ -83,7 +114,9 @@ export class SessionManager {
     return this.enqueue(async () => {
       if (this.findWorkspace()) return
       await writeSession(this.services, session)
-      this.setState(await this.openSession(session))
+      const unsyncedTitles = await removeEndedMemberships(this.services, session)
+      if (unsyncedTitles.length > 0) this.setState({ status: "membershipEnded", unsyncedTitles })
+      else this.setState(await this.openSession(session))
     })
   }
 
@@ -99,28 +132,37 @@ export class SessionManager {
       if (unauthorizedCode && !previous.unauthorizedCode)
         void this.endSession(email, unauthorizedCode)
     })
+    await storeWorkspaceAccount(workspace, email)
     await workspace.open()
-    return { status: "ready", workspace, api: new ApiConnection(this.services, token) }
+    startPlanLimitRetries(workspace)
+    return { status: "ready", workspace, token, api: new ApiConnection(this.services, token) }
   }
 
-  /** Handles a 401. If it is interrupted, the next launch gets the same 401 and repeats it. */
+  /** Handles a 401. */
   private endSession(email: string, errorCode: string): Promise<void> {
     return this.enqueue(async () => {
       if (!("api" in this.store.getState())) return
       const workspace = this.findWorkspace()
-      let nextState: SessionState = { status: "signedOut", expiredEmail: email }
-      try {
-        await workspace?.close()
-        if (workspace && errorCode === "membership_ended") {
-          const titles = workspace.outbox.operations.filter(isUnsynced).map(({ title }) => title)
-          nextState = { status: "membershipEnded", unsyncedTitles: titles }
-          await workspace.removeAllData()
-        }
-        await removeSession(this.services)
-      } finally {
-        this.setState(nextState)
-      }
+      await this.closeSession(
+        workspace && errorCode === "membership_ended"
+          ? { status: "membershipEnded", unsyncedTitles: listUnsyncedTitles(workspace) }
+          : { status: "signedOut", expiredEmail: email },
+      )
     })
+  }
+
+  /** For a token that no longer works. If this fails, the next launch gets a 401 and repeats it. */
+  private async closeSession(nextState: SessionState): Promise<void> {
+    const workspace = this.findWorkspace()
+    try {
+      if (nextState.status === "signedOut") await workspace?.removeDownloadedData()
+      else await workspace?.removeAllData()
+      await removeSession(this.services)
+    } catch (error) {
+      ignoreStorageError(error)
+    } finally {
+      this.setState(nextState)
+    }
   }
 
   private findWorkspace(): Workspace | null {

@@ -41,7 +41,13 @@ export async function writeSession(
   }
 }
 
+/** A session needs both its profile and its token, so this rejects only if both remain. */
 export async function removeSession({ storage, tokenStore }: SessionServices): Promise<void> {
-  await storage.removeItem(PROFILE_KEY).catch(throwStorageError)
-  await tokenStore.removeToken().catch(throwStorageError)
+  const [profileResult, tokenResult] = await Promise.allSettled([
+    storage.removeItem(PROFILE_KEY),
+    tokenStore.removeToken(),
+  ])
+  if (profileResult.status === "rejected" && tokenResult.status === "rejected") {
+    throwStorageError(profileResult.reason)
+  }
 }

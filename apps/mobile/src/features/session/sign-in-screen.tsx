@@ -3,14 +3,18 @@ import { View } from "react-native"
 
 import { FormBody } from "@/components/form/form-body"
 import { Screen } from "@/components/layout/screen"
+import { ErrorBanner } from "@/components/ui/banner"
+import { Button } from "@/components/ui/button"
 import { CorbelMark } from "@/components/ui/corbel-mark"
 
 import { CodeStep } from "./code-step"
 import { EmailStep } from "./email-step"
+import { usePrivacyPage } from "./use-privacy-page"
 
 export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): ReactNode {
   const [email, setEmail] = useState(expiredEmail ?? "")
   const [isCodeSent, setIsCodeSent] = useState(false)
+  const openPrivacyPage = usePrivacyPage()
   return (
     <Screen>
       <FormBody>
@@ -29,6 +33,15 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
             />
           )}
         </View>
+        <Button
+          role="link"
+          label="Privacy"
+          variant="ghost"
+          size="compact"
+          className="self-center"
+          onPress={() => openPrivacyPage.run()}
+        />
+        <ErrorBanner message={openPrivacyPage.errorMessage} />
       </FormBody>
     </Screen>
   )

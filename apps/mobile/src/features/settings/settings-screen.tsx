@@ -1,5 +1,16 @@
 import type { ReactNode } from "react"
 
+import { AccountSection } from "./account-section"
+import { DataSection } from "./data-section"
+import { SettingsLayout } from "./settings-layout"
+import { StudioSection } from "./studio-section"
+
 export function SettingsScreen(): ReactNode {
-  return null
+  return (
+    <SettingsLayout leading="menu" title="Settings">
+      <StudioSection />
+      <AccountSection />
+      <DataSection />
+    </SettingsLayout>
+  )
 }

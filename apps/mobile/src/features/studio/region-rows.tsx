@@ -8,7 +8,7 @@ import type { Glyph } from "@/components/ui/icon"
 import { ListRow, RowValue } from "@/components/ui/list-row"
 import { OptionSheet, type SheetOption } from "@/components/ui/option-sheet"
 
-function formatTimeZone(timeZone: string): string {
+export function formatTimeZone(timeZone: string): string {
   return timeZone.replaceAll("_", " ")
 }
 

@@ -1,6 +1,3 @@
-import { Image } from "expo-image"
-import ImagePlus from "lucide-react-native/icons/image-plus"
-import X from "lucide-react-native/icons/x"
 import type { ReactNode } from "react"
 import { Controller } from "react-hook-form"
 import { View } from "react-native"
@@ -10,31 +7,26 @@ import { FormBody } from "@/components/form/form-body"
 import { FormTextField } from "@/components/form/form-text-field"
 import { Screen } from "@/components/layout/screen"
 import { Button } from "@/components/ui/button"
-import { Icon } from "@/components/ui/icon"
-import { IconButton } from "@/components/ui/icon-button"
-import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
-import { FieldError } from "@/components/ui/text-field"
-import { useSessionManager } from "@/features/session/session-context"
-import { useAction } from "@/lib/use-action"
+import { AccountFooter } from "@/features/session/account-footer"
 
+import { LogoRow } from "./logo-row"
 import { CurrencyRow, TimeZoneRow } from "./region-rows"
 import { useStudioSetup } from "./use-studio-setup"
 
-export function StudioSetupScreen({
-  email,
-  api,
-}: {
+interface Props {
   email: string
   api: ApiConnection
-}): ReactNode {
-  const manager = useSessionManager()
-  const { form, logoUri, chooseLogo, removeLogo, save } = useStudioSetup(api)
-  const signOut = useAction(() => manager.signOut())
+  /** Shown above the fields. */
+  children: ReactNode
+}
+
+export function StudioSetupScreen({ email, api, children }: Props): ReactNode {
+  const { form, logoUri, setLogoUri, save } = useStudioSetup(api)
   return (
     <Screen>
       <FormBody
-        errorMessage={save.errorMessage ?? signOut.errorMessage}
+        errorMessage={save.errorMessage}
         footer={<Button label="Create studio" isBusy={save.isPending} onPress={() => save.run()} />}
       >
         <View className="gap-3 pb-4 pt-10">
@@ -45,6 +37,7 @@ export function StudioSetupScreen({
             Your clients see its name and logo at the top of their page.
           </Text>
         </View>
+        {children}
         <FormTextField
           control={form.control}
           name="name"
@@ -53,17 +46,7 @@ export function StudioSetupScreen({
           autoComplete="organization"
         />
         <View>
-          <View className="flex-row items-center border-b border-border">
-            <ListRow
-              title={logoUri ? "Change logo" : "Add a logo"}
-              subtitle="Optional, from your gallery"
-              leading={<LogoPreview uri={logoUri} />}
-              className="flex-1 border-b-0"
-              onPress={() => chooseLogo.run()}
-            />
-            {logoUri !== null && <IconButton glyph={X} label="Remove logo" onPress={removeLogo} />}
-          </View>
-          <FieldError message={chooseLogo.errorMessage} />
+          <LogoRow uri={logoUri} onChange={setLogoUri} />
           <Controller
             control={form.control}
             name="currency"
@@ -75,29 +58,8 @@ export function StudioSetupScreen({
             render={({ field }) => <TimeZoneRow value={field.value} onChange={field.onChange} />}
           />
         </View>
-        <View className="flex-row items-center">
-          <Text variant="secondary" className="flex-1">
-            Signed in as {email}
-          </Text>
-          <Button label="Sign out" variant="ghost" size="compact" onPress={() => signOut.run()} />
-        </View>
+        <AccountFooter email={email} />
       </FormBody>
     </Screen>
-  )
-}
-
-function LogoPreview({ uri }: { uri: string | null }): ReactNode {
-  return (
-    <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-xl bg-muted">
-      {uri ? (
-        <Image
-          source={{ uri }}
-          contentFit="contain"
-          style={{ width: 64, height: 64, backgroundColor: "white" }}
-        />
-      ) : (
-        <Icon glyph={ImagePlus} size={24} />
-      )}
-    </View>
   )
 }

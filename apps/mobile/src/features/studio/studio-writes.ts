@@ -4,6 +4,8 @@ import type { Services } from "@/services/services"
 import type { Collection } from "@/sync/collection"
 import type { Workspace } from "@/sync/workspace"
 
+import type { StudioDetails } from "./studio-rules"
+
 export const studioCollection: Collection<"studio"> = {
   recordType: "studio",
   getCreatePath: () => "/studio",
@@ -30,4 +32,15 @@ export async function saveLogo(
   const file = await workspace.files.importFile(logoUri, "studioLogo", "png")
   const options = { files: [file], changeLabel: "New logo" }
   await workspace.writer.updateRecord(studioCollection, studio, { logoId: file.mediaId }, options)
+}
+
+export async function updateStudio(
+  workspace: Workspace,
+  studio: Records["studio"],
+  { logo, ...fields }: StudioDetails,
+): Promise<void> {
+  const changes = logo.uri ? fields : { ...fields, logoId: logo.id }
+  await workspace.writer.updateRecord(studioCollection, studio, changes)
+  // The logo is a second operation, so that the other fields do not wait for its upload.
+  if (logo.uri) await saveLogo(workspace, studio, logo.uri)
 }

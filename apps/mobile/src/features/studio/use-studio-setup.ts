@@ -10,13 +10,12 @@ import { type Action, useAction } from "@/lib/use-action"
 import { useServices } from "@/services/services-context"
 
 import { studioFormSchema, type StudioFormValues } from "./studio-rules"
-import { pickLogo, saveLogo } from "./studio-writes"
+import { saveLogo } from "./studio-writes"
 
 interface StudioSetup {
   form: UseFormReturn<StudioFormValues>
   logoUri: string | null
-  chooseLogo: Action
-  removeLogo: () => void
+  setLogoUri: (uri: string | null) => void
   save: Action
 }
 
@@ -58,8 +57,7 @@ export function useStudioSetup(api: ApiConnection): StudioSetup {
   return {
     form,
     logoUri,
-    chooseLogo: useAction(async () => setLogoUri((await pickLogo(services)) ?? logoUri)),
-    removeLogo: () => setLogoUri(null),
+    setLogoUri,
     save: useAction(() => form.handleSubmit(createStudio)()),
   }
 }

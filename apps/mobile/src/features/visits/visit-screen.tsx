@@ -13,6 +13,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { SwitchRow } from "@/components/ui/switch-row"
 import { Text } from "@/components/ui/text"
 import { PhotoGallery } from "@/features/photos/photo-gallery"
+import { getMemberName } from "@/features/team/team-rules"
 import { SyncBanner } from "@/features/uploads/sync-banner"
 import { DeletedRecordScreen } from "@/features/workspace/deleted-record-screen"
 import { SyncBadge } from "@/features/workspace/sync-badge"
@@ -62,7 +63,7 @@ export function VisitScreen({ route, navigation }: ScreenProps<"Visit">): ReactN
           />
           <ListRow
             glyph={User}
-            title={author?.email ?? "A studio member"}
+            title={author ? getMemberName(author) : "A studio member"}
             subtitle={`Logged ${formatDateTime(visit.loggedAt)}`}
             trailing={<SyncBadge syncState={visit.syncState} />}
           />

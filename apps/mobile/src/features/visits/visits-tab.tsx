@@ -10,9 +10,10 @@ import { DIMENSION_GUIDES, type Illustration } from "@/components/ui/line-drawin
 import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
 import { PhotoMosaic } from "@/features/photos/photo-mosaic"
+import { getMemberName } from "@/features/team/team-rules"
 import { AfterFirstDownload } from "@/features/workspace/first-download"
 import { SyncBadge } from "@/features/workspace/sync-badge"
-import { useProjectRecords } from "@/features/workspace/use-records"
+import { useProjectRecords, useRecords } from "@/features/workspace/use-records"
 import { useRefresh } from "@/features/workspace/use-sync-status"
 import { formatDayHeading } from "@/lib/dates"
 import { formatCount } from "@/lib/text"
@@ -48,6 +49,10 @@ export function VisitsTab({ projectId }: { projectId: string }): ReactNode {
 
 const VisitCard = memo(function VisitCard({ visit }: { visit: Visit }): ReactNode {
   const navigation = useNavigation()
+  const members = useRecords("member")
+  const author = members.find(({ id }) => id === visit.createdBy)
+  // A sole member's email would only repeat on every card.
+  const isAuthorShown = author && (Boolean(author.displayName) || members.length > 1)
   return (
     <Touchable
       accessibilityHint={`Opens the visit, with ${formatCount(visit.photoIds.length, "photo")}`}
@@ -63,6 +68,11 @@ const VisitCard = memo(function VisitCard({ visit }: { visit: Visit }): ReactNod
       </View>
       <PhotoMosaic photoIds={visit.photoIds} />
       {visit.note !== "" && <Text numberOfLines={4}>{visit.note}</Text>}
+      {isAuthorShown && (
+        <Text variant="secondary" numberOfLines={1} className="-mt-1">
+          By {getMemberName(author)}
+        </Text>
+      )}
     </Touchable>
   )
 })

@@ -70,10 +70,10 @@ async def authenticate_token(context: AppContext, token: str) -> Identity:
             .where(AuthSession.id == auth_session_id)
         )
         row = result.one_or_none()
-        if row is None and await session.get(DeletedAccount, hash_account_id(UUID(claims["sub"]))):
-            raise UnauthorizedError("membership_ended", "the token's account was deleted")
-    if row is None:
-        raise UnauthorizedError("invalid_token", "the session token was revoked")
+        if row is None:
+            if await session.get(DeletedAccount, hash_account_id(UUID(claims["sub"]))):
+                raise UnauthorizedError("membership_ended", "the token's account was deleted")
+            raise UnauthorizedError("invalid_token", "the session token was revoked")
     account, member = row
     return Identity(auth_session_id, account.id, account.email, member)
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from anyio import to_thread
 from sqlalchemy import delete, select
+from sqlalchemy.exc import OperationalError
 
 from corbel.context import AppContext
 from corbel.media.storage import remove_directory
@@ -19,7 +20,7 @@ async def purge_deleted_studios(context: AppContext) -> None:
     for studio_id in studio_ids:
         try:
             await purge_studio(context, studio_id)
-        except OSError:
+        except (OSError, OperationalError):
             logger.exception("Purge of studio_id=%s failed and will be repeated", studio_id)
 
 

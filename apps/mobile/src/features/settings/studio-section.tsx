@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native"
+import Layers from "lucide-react-native/icons/layers"
+import Users from "lucide-react-native/icons/users"
+import type { ReactNode } from "react"
+
+import { countActiveProjects, describeUsage, PLAN_NAMES } from "@/features/plans/plan-rules"
+import { formatTimeZone } from "@/features/studio/region-rows"
+import { StudioLogo } from "@/features/studio/studio-logo"
+import { useActiveMembers, useIsOwner } from "@/features/team/use-team"
+import { AfterFirstDownload } from "@/features/workspace/first-download"
+import { useRecords, useStudio } from "@/features/workspace/use-records"
+import { formatCount } from "@/lib/text"
+
+import { NavigationRow, SettingsSection } from "./settings-layout"
+
+export function StudioSection(): ReactNode {
+  const navigation = useNavigation()
+  const studio = useStudio()
+  const isOwner = useIsOwner()
+  const memberLabel = formatCount(useActiveMembers().length, "member")
+  const invitationCount = useRecords("invitation").length
+  const activeCount = countActiveProjects(useRecords("project"))
+  if (!studio) return <AfterFirstDownload shape="row">{null}</AfterFirstDownload>
+  return (
+    <SettingsSection title="Studio">
+      <NavigationRow
+        aria-label={`Studio details, ${studio.name}`}
+        title={studio.name}
+        subtitle={`${studio.currency} · ${formatTimeZone(studio.timeZone)}`}
+        leading={<StudioLogo size={44} />}
+        onPress={isOwner ? () => navigation.navigate("StudioDetails") : undefined}
+      />
+      <NavigationRow
+        title="Team"
+        subtitle={invitationCount > 0 ? `${memberLabel} · ${invitationCount} invited` : memberLabel}
+        glyph={Users}
+        onPress={() => navigation.navigate("Team")}
+      />
+      <NavigationRow
+        title={`${PLAN_NAMES[studio.plan]} plan`}
+        subtitle={describeUsage(studio.plan, activeCount)}
+        glyph={Layers}
+        onPress={() => navigation.navigate("Plan")}
+      />
+    </SettingsSection>
+  )
+}

@@ -1,0 +1,88 @@
+import KeyRound from "lucide-react-native/icons/key-round"
+import UserMinus from "lucide-react-native/icons/user-minus"
+import type { ReactNode } from "react"
+
+import { ActionSheet } from "@/components/ui/action-sheet"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { showToast } from "@/components/ui/toast"
+import { useRecords } from "@/features/workspace/use-records"
+import { formatCount } from "@/lib/text"
+
+import { getMemberName, type Member } from "./team-rules"
+import { useTeamActions } from "./use-team"
+
+export interface MemberDialogState {
+  step: "menu" | "transfer" | "remove" | "links"
+  member: Member
+}
+
+interface Props {
+  state: MemberDialogState
+  onOpen: (state: MemberDialogState) => void
+  onClose: () => void
+}
+
+export function MemberDialog({ state: { step, member }, onOpen, onClose }: Props): ReactNode {
+  const { removeMember, transferOwnership, regenerateLinks } = useTeamActions()
+  const linkCount = useRecords("project").filter(({ isConfirmed }) => isConfirmed).length
+  const name = getMemberName(member)
+  switch (step) {
+    case "menu":
+      return (
+        <ActionSheet
+          title={name}
+          onClose={onClose}
+          actions={[
+            {
+              title: "Make owner",
+              glyph: KeyRound,
+              onPress: () => onOpen({ step: "transfer", member }),
+            },
+            {
+              title: "Remove from studio",
+              glyph: UserMinus,
+              isDestructive: true,
+              onPress: () => onOpen({ step: "remove", member }),
+            },
+          ]}
+        />
+      )
+    case "transfer":
+      return (
+        <ConfirmDialog
+          title={`Make ${name} the owner?`}
+          message="They'll manage the studio's details, team and plan, and can delete it. You'll stay as a member, and only they can undo this."
+          confirmLabel="Transfer ownership"
+          onConfirm={() => transferOwnership(member.id)}
+          onClose={onClose}
+        />
+      )
+    case "remove":
+      return (
+        <ConfirmDialog
+          title={`Remove ${name}?`}
+          message="Their access ends at once. What they logged stays here, but anything still waiting to sync on their phone is lost."
+          confirmLabel="Remove"
+          onConfirm={async () => {
+            await removeMember(member.id)
+            if (linkCount > 0) onOpen({ step: "links", member })
+          }}
+          onClose={onClose}
+        />
+      )
+    case "links":
+      return (
+        <ConfirmDialog
+          title="Regenerate your client links?"
+          message={`${name} has been removed, but may still have your ${formatCount(linkCount, "client link")}. If you regenerate, you'll need to send each client their new link.`}
+          confirmLabel="Regenerate links"
+          cancelLabel="Keep links"
+          onConfirm={async () => {
+            await regenerateLinks()
+            showToast("New links ready to share")
+          }}
+          onClose={onClose}
+        />
+      )
+  }
+}

@@ -1,0 +1,53 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis"
+import { type ReactNode, useState } from "react"
+
+import { Badge } from "@/components/ui/badge"
+import { IconButton } from "@/components/ui/icon-button"
+import { ListRow } from "@/components/ui/list-row"
+import { SettingsSection } from "@/features/settings/settings-layout"
+
+import { MemberAvatar } from "./member-avatar"
+import { MemberDialog, type MemberDialogState } from "./member-dialogs"
+import { getMemberName, type Member } from "./team-rules"
+import { useActiveMembers, useIsOwner } from "./use-team"
+
+export function MemberList(): ReactNode {
+  const members = useActiveMembers()
+  const isOwner = useIsOwner()
+  const [dialog, setDialog] = useState<MemberDialogState | null>(null)
+
+  function renderTrailing(member: Member): ReactNode {
+    if (member.role === "owner") return <Badge label="Owner" />
+    if (!isOwner) return null
+    return (
+      <IconButton
+        glyph={Ellipsis}
+        label={`Options for ${getMemberName(member)}`}
+        onPress={() => setDialog({ step: "menu", member })}
+      />
+    )
+  }
+
+  return (
+    <SettingsSection title="Members">
+      {members.map((member) => (
+        <ListRow
+          key={member.id}
+          title={getMemberName(member)}
+          subtitle={member.displayName && member.email}
+          leading={<MemberAvatar member={member} />}
+          trailing={renderTrailing(member)}
+        />
+      ))}
+      {dialog && (
+        <MemberDialog
+          key={dialog.step}
+          state={dialog}
+          onOpen={setDialog}
+          // A confirmed dialog closes itself after it has opened the next step.
+          onClose={() => setDialog((current) => (current === dialog ? null : current))}
+        />
+      )}
+    </SettingsSection>
+  )
+}

@@ -1,0 +1,19 @@
+import type { Records } from "@/api/types"
+
+export type Member = Records["member"]
+
+/** A member who has deleted their data has neither a display name nor an email. */
+export function getMemberName({ displayName, email }: Member): string {
+  return displayName || email || "A former member"
+}
+
+/** Returns the current members: the owner first, then the others by name. */
+export function listActiveMembers(members: Member[]): Member[] {
+  return members
+    .filter(({ isActive }) => isActive)
+    .sort(
+      (first, second) =>
+        Number(second.role === "owner") - Number(first.role === "owner") ||
+        getMemberName(first).localeCompare(getMemberName(second)),
+    )
+}
