@@ -95,3 +95,11 @@ def test_received_amount_cannot_become_negative(owner, milestone):
     owner.patch_json(f"/milestones/{milestone['id']}", receivedAmount="30")
 
     assert get_error(owner.delete(f"/payments/{payment_id}")) == (400, "negative_total")
+
+
+def test_received_date_before_a_payment_is_refused(owner, milestone):
+    create_payment(owner, milestone)
+
+    response = owner.patch(f"/milestones/{milestone['id']}", json={"receivedDate": "2026-12-07"})
+
+    assert get_error(response) == (400, "date_before_payment")

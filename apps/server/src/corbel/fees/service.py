@@ -47,11 +47,14 @@ async def update_milestone(
     write: StudioWrite, milestone_id: UUID, body: MilestoneUpdate
 ) -> Milestone:
     milestone = await write.get_record(Milestone, milestone_id)
-    payment_sum, _ = await summarise_payments(write, milestone_id)
+    payment_sum, latest_payment_date = await summarise_payments(write, milestone_id)
     apply_edit(milestone, body, MilestoneFields)
     if body.received_amount is not MISSING and body.base_amount is MISSING:
         milestone.base_amount = body.received_amount - payment_sum
     if body.received_date is not MISSING and body.base_date is MISSING:
+        if latest_payment_date and (body.received_date or date.min) < latest_payment_date:
+            detail = f"received_date={body.received_date} must not precede {latest_payment_date}"
+            raise InvalidInputError("date_before_payment", detail)
         milestone.base_date = body.received_date
     await refresh_totals(write, milestone)
     return milestone

@@ -44,6 +44,7 @@
   column-gap: 12px;
 }
 .fee-figures dt {
+  flex: 1 1 6em;
   color: var(--muted-foreground);
 }
 .fee-figures dd {
@@ -53,4 +54,7 @@
 .fee-summary dd,
 .fee-row div:last-child dd {
   font-weight: 600;
+}
+.fee-figures time {
+  display: inline-block;
 }
