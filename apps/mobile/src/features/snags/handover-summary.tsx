@@ -3,11 +3,11 @@ import CircleCheck from "lucide-react-native/icons/circle-check"
 import Stamp from "lucide-react-native/icons/stamp"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import Wallet from "lucide-react-native/icons/wallet"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 
 import { Banner } from "@/components/ui/banner"
-import { Button } from "@/components/ui/button"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { ListRow } from "@/components/ui/list-row"
 import { useBalanceLabel } from "@/features/fees/use-balance-label"
 import { buildShowProjectAction } from "@/features/projects/project-navigation"
@@ -23,35 +23,36 @@ export function HandoverSummary({ projectId }: { projectId: string }): ReactNode
   const approvals = useProjectRecords("approval", projectId)
   const pendingCount = approvals.filter(({ status }) => status === "pending").length
   const balanceLabel = useBalanceLabel(projectId)
+  // On a small phone the summary is below the fold, so the warning also opens as a dialog.
+  const [isWarningOpen, setIsWarningOpen] = useState(openCount > 0)
+
+  const snagsText = `${formatCount(openCount, "snag is", "snags are")} still open`
+  const approvalsText =
+    pendingCount > 0 ? formatCount(pendingCount, "pending approval") : "No pending approvals"
+  const balanceText = balanceLabel === null ? "No fees recorded" : `Balance ${balanceLabel}`
+  // The form's leave guard intercepts this action, and asks before its edits are discarded.
+  const showSnags = (): void => navigation.dispatch(buildShowProjectAction(projectId, "snags"))
+
   return (
     <View>
       {openCount > 0 ? (
-        <Banner
-          tone="warning"
-          glyph={TriangleAlert}
-          message={`${formatCount(openCount, "snag is", "snags are")} still open. You can hand over anyway.`}
-        >
-          {/* The form's leave guard intercepts this, and asks before its edits are discarded. */}
-          <Button
-            label="View open snags"
-            size="compact"
-            onPress={() => navigation.dispatch(buildShowProjectAction(projectId, "snags"))}
-          />
-        </Banner>
+        <Banner tone="warning" glyph={TriangleAlert} message={snagsText} onPress={showSnags} />
       ) : (
-        <Banner tone="success" glyph={CircleCheck} message="No snags are open." />
+        <Banner tone="success" glyph={CircleCheck} message="No snags are open" />
       )}
-      <ListRow
-        glyph={Stamp}
-        title={
-          pendingCount > 0 ? formatCount(pendingCount, "pending approval") : "No pending approvals"
-        }
-      />
-      <ListRow
-        glyph={Wallet}
-        title={balanceLabel === null ? "No fees recorded" : `Balance ${balanceLabel}`}
-        className="border-b-0"
-      />
+      <ListRow glyph={Stamp} title={approvalsText} />
+      <ListRow glyph={Wallet} title={balanceText} className="border-b-0" />
+      {isWarningOpen && (
+        <ConfirmDialog
+          title={snagsText}
+          message={`You can check the list first, or hand over anyway.\n\n${approvalsText}\n${balanceText}`}
+          confirmLabel="View open snags"
+          cancelLabel="Continue"
+          isDestructive={false}
+          onConfirm={showSnags}
+          onClose={() => setIsWarningOpen(false)}
+        />
+      )}
     </View>
   )
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import Pencil from "lucide-react-native/icons/pencil"
 import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useMemo, useState } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
 import { ScreenList } from "@/components/layout/screen-list"
 import { Banner } from "@/components/ui/banner"
@@ -21,8 +21,12 @@ import { SnagRow } from "./snag-row"
 import { isOpen } from "./snag-rules"
 import { SnagsEmptyState } from "./snags-empty-state"
 
+/** Below this width, the full label of New snag does not fit beside the status chips. */
+const MIN_FULL_LABEL_WIDTH = 375
+
 export function SnagsTab({ projectId }: { projectId: string }): ReactNode {
   const navigation = useNavigation()
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH
   const snags = useProjectRecords("snag", projectId)
   const [filters, setFilters] = useState(DEFAULT_FILTERS)
   const matches = useMemo(() => filterSnags(snags, filters), [snags, filters])
@@ -51,10 +55,12 @@ export function SnagsTab({ projectId }: { projectId: string }): ReactNode {
                   onChange={(status) => setFilters({ ...filters, status, isOverdueOnly: false })}
                 />
                 <Button
-                  label="New snag"
+                  label={isNarrow ? "New" : "New snag"}
+                  aria-label="New snag"
                   glyph={Plus}
                   size="compact"
                   variant="secondary"
+                  className="px-3.5"
                   onPress={openForm}
                 />
               </View>

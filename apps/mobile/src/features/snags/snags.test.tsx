@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto"
+
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { closeServerSnag, createServerSnag } from "@testing/snag-requests"
 import {
@@ -13,6 +15,8 @@ import {
 } from "@tests/app-driver"
 
 const ANY_TEXT = expect.any(String)
+const CONTRACTOR_TEXT =
+  "Snag #1: Cracked floor tile\nLocation: Kitchen\nSite: Courtyard House\nFrom: Studio Verandah"
 
 async function openSnagsTab(arrange = async () => {}) {
   const studio = await setUpStudio()
@@ -36,6 +40,12 @@ async function openSnag() {
 async function chooseMenuAction(name) {
   await pressControl("Snag options")
   await pressControl(name)
+}
+
+async function chooseHandedOver() {
+  await pressControl("Project options")
+  await pressControl("Edit project")
+  await pressControl("Handed over", "radio")
 }
 
 async function emitCardPhotoEvent(eventName) {
@@ -186,11 +196,15 @@ test("Send to contractor shares text when no size of the photo is on the phone",
   await pressControl("Send to contractor")
   for (let sourceIndex = 0; sourceIndex < 4; sourceIndex += 1) await emitCardPhotoEvent("error")
 
-  await waitFor(() =>
-    expect(phone.sharing.shareText).toHaveBeenCalledWith(
-      "Snag #1: Cracked floor tile\nLocation: Kitchen\nSite: Courtyard House\nFrom: Studio Verandah",
-    ),
-  )
+  await waitFor(() => expect(phone.sharing.shareText).toHaveBeenCalledWith(CONTRACTOR_TEXT))
+})
+
+test("the details can be sent as text", async () => {
+  const { phone } = await openSnag()
+
+  await chooseMenuAction("Send as text")
+
+  await waitFor(() => expect(phone.sharing.shareText).toHaveBeenCalledWith(CONTRACTOR_TEXT))
 })
 
 test("the contact can be called", async () => {
@@ -214,13 +228,35 @@ test("the project card counts open snags", async () => {
 test("handing over warns about open snags, and leads to them after asking about the edits", async () => {
   await openSnagsTab()
   await pressControl("Visits", "tab")
-  await pressControl("Project options")
-  await pressControl("Edit project")
-  await pressControl("Handed over", "radio")
+  await chooseHandedOver()
   await screen.findByText(/^1 snag is still open/)
 
   await pressControl("View open snags")
   await pressControl("Discard")
 
   expect(await screen.findByText(/Cracked floor tile/)).toBeOnTheScreen()
+})
+
+test("handing over shows the pending approvals and the balance", async () => {
+  await openSnagsTab(async ({ owner, project }) => {
+    const createRecord = (route, fields) =>
+      owner.sendJson("POST", route, { id: randomUUID(), projectId: project.id, ...fields })
+    await createRecord("/approvals", {
+      type: "material",
+      title: "Oak",
+      description: "",
+      photoIds: [],
+    })
+    await createRecord("/milestones", {
+      name: "Concept",
+      billedAmount: "1500.00",
+      receivedAmount: "800.00",
+    })
+  })
+
+  await chooseHandedOver()
+  await pressControl("Continue")
+
+  expect(await screen.findByText("1 pending approval")).toBeOnTheScreen()
+  expect(screen.getByText("Balance 700.00")).toBeOnTheScreen()
 })
