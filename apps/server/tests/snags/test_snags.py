@@ -101,6 +101,14 @@ def test_project_delete_removes_its_snags_and_counter(owner, project, database):
     assert database.execute(query, [project["id"]]).fetchall() == []
 
 
+def test_studio_row_delete_cascades_to_snags(owner, project, database):
+    snag = create_snag(owner, project, PHOTO)
+
+    database.execute("DELETE FROM studios WHERE id = %s", [owner.studio["id"]])
+
+    assert database.execute("SELECT * FROM snags WHERE id = %s", [snag["id"]]).fetchall() == []
+
+
 def test_client_page_has_no_snag_details(owner, project, anonymous, link_path):
     snag = create_snag(owner, project, PHOTO, location="Pantry", contractorContact="7700 900101")
     private_fields = ["id", "description", "location", "contractorName", "contractorContact"]
