@@ -1,11 +1,13 @@
-import type { ReactNode } from "react"
-import { ScrollView, View } from "react-native"
+import { type ReactNode, useEffect, useRef } from "react"
+import { ScrollView, useWindowDimensions, View } from "react-native"
 
 import { mergeClasses } from "@/lib/class-names"
 
 import type { Choice } from "./chips"
 import { Text } from "./text"
 import { Touchable } from "./touchable"
+
+const MIN_WIDTH_FOR_REGULAR_TEXT = 360
 
 interface Props<Value extends string> {
   tabs: Choice<Value>[]
@@ -14,9 +16,20 @@ interface Props<Value extends string> {
 }
 
 export function PillTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactNode {
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_TEXT
+  const scrollView = useRef<ScrollView>(null)
+  const isSelectionInSecondHalf = tabs.findIndex((tab) => tab.value === value) > tabs.length / 2
+
+  // The tabs overflow at large text sizes.
+  useEffect(() => {
+    if (isSelectionInSecondHalf) scrollView.current?.scrollToEnd()
+    else scrollView.current?.scrollTo({ x: 0 })
+  }, [isSelectionInSecondHalf])
+
   return (
     <View role="tablist" className="overflow-hidden rounded-full bg-muted">
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow px-1"
@@ -33,13 +46,16 @@ export function PillTabs<Value extends string>({ tabs, value, onChange }: Props<
             >
               <View
                 className={mergeClasses(
-                  "grow items-center justify-center rounded-full px-2",
+                  "grow items-center justify-center rounded-full px-1.5",
                   isSelected ? "bg-elevated" : "bg-muted",
                 )}
               >
                 <Text
                   variant="label"
-                  className={isSelected ? "" : "font-medium text-muted-foreground"}
+                  className={mergeClasses(
+                    isNarrow && "text-xs",
+                    !isSelected && "font-medium text-muted-foreground",
+                  )}
                 >
                   {tab.label}
                 </Text>
