@@ -17,10 +17,14 @@ export async function setUpSyncedPhone({ areSocketsBlocked = true } = {}) {
   return { owner, project, phone, workspace }
 }
 
-export async function createVisitDraft({ phone, workspace }, photoCount) {
+export function createVisitDraft(context, photoCount) {
+  return createDraft(context, "visit", photoCount)
+}
+
+export async function createDraft({ phone, workspace }, ownerType, photoCount) {
   const imports = phone
     .createPhotos(photoCount)
-    .map(({ uri }) => workspace.files.importFile(uri, "visit", "jpg"))
+    .map(({ uri }) => workspace.files.importFile(uri, ownerType, "jpg"))
   await workspace.drafts.updateDraft("quick-visit", { files: await Promise.all(imports) })
   return workspace.drafts.getDraft("quick-visit")
 }
