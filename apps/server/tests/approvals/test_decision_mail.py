@@ -37,13 +37,6 @@ def failed_delivery(mailer, monkeypatch, approval, post_decision, run_job, read_
     assert wait_until(lambda: read_queue() == [(1, True)])
 
 
-@pytest.fixture
-def teammate(owner, other_owner, database):
-    statement = "UPDATE members SET studio_id = %s, role = 'MEMBER' WHERE email = %s"
-    database.execute(statement, [owner.studio["id"], other_owner.email])
-    return other_owner
-
-
 def test_mail_reports_the_decision(owner, choice, post_decision, run_job, list_mail):
     post_decision(choice, option=choice["photoIds"][0], name="Meera")
     run_job(send_queued_mail)
@@ -64,10 +57,10 @@ def test_mail_goes_to_the_requester(teammate, project, post_decision, run_job, l
 
 
 def test_mail_goes_to_the_owner_once_the_requester_has_left(
-    owner, teammate, project, post_decision, database, run_job, list_mail
+    owner, teammate, project, post_decision, run_job, list_mail
 ):
     approval = create_approval(teammate, project)
-    database.execute("UPDATE members SET auth_subject = NULL WHERE email = %s", [teammate.email])
+    owner.delete(f"/members/{teammate.get_member()['id']}").raise_for_status()
 
     post_decision(approval)
     run_job(send_queued_mail)

@@ -17,7 +17,7 @@ import { ApprovalPhotos } from "./approval-photos"
 import { findChosenLabel, getStatusTime, isWaiting, TYPE_LABELS } from "./approval-rules"
 import { ApprovalSyncBanner } from "./approval-sync-banner"
 import { ClientLinkActions } from "./client-link-actions"
-import { LinkedDrawingRow, WithdrawalNote } from "./linked-drawing"
+import { LinkedDrawingPreview, LinkedDrawingRow, WithdrawalNote } from "./linked-drawing"
 import { StatusBadge } from "./status-badge"
 import { WithdrawButton } from "./withdraw-button"
 
@@ -65,6 +65,7 @@ export function ApprovalScreen({ route }: ScreenProps<"Approval">): ReactNode {
           <ClientLinkActions approval={approval} project={project} />
         )}
         <ApprovalPhotos approval={approval} />
+        <LinkedDrawingPreview approval={approval} />
         {approval.description !== "" && <Text selectable>{approval.description}</Text>}
         <View className="border-t border-border">
           <LinkedDrawingRow approval={approval} />

@@ -34,8 +34,10 @@ export function ApprovalsTab({ projectId }: { projectId: string }): ReactNode {
       onRefresh={useRefresh()}
       ListHeaderComponent={
         approvals.length > 0 ? (
-          <View className="flex-row flex-wrap items-center justify-between gap-2 py-1">
-            <Text variant="secondary">{waitingCount || "Nothing"} waiting for the client</Text>
+          <View className="flex-row items-center gap-2 py-1">
+            <Text variant="secondary" className="flex-1">
+              {waitingCount || "Nothing"} waiting for the client
+            </Text>
             <Button
               label="New request"
               glyph={Plus}

@@ -8,6 +8,7 @@ import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Icon } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
+import { MediaImage } from "@/features/photos/media-image"
 import { useRecord } from "@/features/workspace/use-records"
 
 import {
@@ -16,6 +17,21 @@ import {
   formatRevisionLabel,
   formatRevisionTitle,
 } from "./approval-rules"
+
+/** The first page of the revision that the client was asked about, even once it is superseded. */
+export function LinkedDrawingPreview({ approval }: { approval: Approval }): ReactNode {
+  const revision = useRecord("drawingRevision", approval.revisionId)
+  if (!revision?.hasPreview) return null
+  return (
+    <MediaImage
+      mediaId={revision.mediaId}
+      width={1280}
+      contentFit="contain"
+      label={`Preview of ${formatRevisionLabel(revision.label)}`}
+      className="aspect-[7/5] w-full rounded-xl border border-border"
+    />
+  )
+}
 
 export function LinkedDrawingRow({ approval }: { approval: Approval }): ReactNode {
   const navigation = useNavigation()
