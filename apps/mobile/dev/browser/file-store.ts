@@ -2,6 +2,13 @@ import { del, entries, set } from "idb-keyval"
 
 import type { FileStore } from "@/services/file-store"
 
+const MIME_TYPES: Record<string, string> = {
+  jpg: "image/jpeg",
+  pdf: "application/pdf",
+  png: "image/png",
+  zip: "application/zip",
+}
+
 async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob()
 }
@@ -11,6 +18,14 @@ export async function createBrowserFileStore(): Promise<FileStore> {
   const storedBlobs = await entries<string, Blob>()
   const urisByPath = new Map(storedBlobs.map(([path, blob]) => [path, URL.createObjectURL(blob)]))
   const getUri = (path: string): string => urisByPath.get(path) ?? ""
+  const downloadUris = new Map<string, string>()
+
+  function storeDownload(downloadPath: string, parts: BlobPart[]): string {
+    const type = MIME_TYPES[downloadPath.split(".").at(-1) ?? ""]
+    const uri = URL.createObjectURL(new Blob(parts, { type }))
+    downloadUris.set(downloadPath, uri)
+    return uri
+  }
 
   return {
     getUri,
@@ -38,6 +53,32 @@ export async function createBrowserFileStore(): Promise<FileStore> {
       onProgress(0)
       const response = await fetch(url, { method: "POST", headers, body, signal })
       return { status: response.status, headers: response.headers, body: await response.text() }
+    },
+
+    async readSample(sourceUri, headerLength) {
+      const blob = await readBlob(sourceUri)
+      const header = new Uint8Array(await blob.slice(0, headerLength).arrayBuffer())
+      return { byteCount: blob.size, header }
+    },
+
+    findDownload: (downloadPath) => downloadUris.get(downloadPath) ?? null,
+
+    createDownload(downloadPath) {
+      const parts: BlobPart[] = []
+      return {
+        writeBytes: (bytes) => void parts.push(bytes),
+        commitFile: async () => void storeDownload(downloadPath, parts),
+        discardFile: async () => void parts.splice(0),
+      }
+    },
+
+    async copyToDownloads(path, downloadPath) {
+      return storeDownload(downloadPath, [await readBlob(getUri(path))])
+    },
+
+    async removeDownloads() {
+      downloadUris.forEach((uri) => URL.revokeObjectURL(uri))
+      downloadUris.clear()
     },
   }
 }

@@ -27,6 +27,7 @@ export async function createBrowserStandIns(): Promise<Partial<Services>> {
     imageCache: { storeImage: async () => {}, clearImages: async () => {} },
     launcher: {
       openUrl: async (url) => void window.open(url, "_blank", "noopener"),
+      openFile: async (uri) => void window.open(uri, "_blank"),
       openSettings: async () => window.alert("On a phone, this opens Settings."),
     },
     network: browserNetwork,

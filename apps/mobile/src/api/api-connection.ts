@@ -4,6 +4,7 @@ import type { HttpResult } from "@/services/file-store"
 import type { Services } from "@/services/services"
 
 import { ApiError, findResponseError } from "./api-error"
+import { type DownloadRequest, storeResponseBody } from "./download"
 import type { paths } from "./schema"
 import type { OwnerType, VariantWidth } from "./types"
 
@@ -33,6 +34,7 @@ export interface RemoteImageSource {
 }
 
 type Transfer = (signal: AbortSignal, restartTimeout: () => void) => Promise<HttpResult>
+type TransferOptions = Pick<DownloadRequest, "signal" | "timeoutMs">
 
 /** The API for one session token. Every call has a timeout and rejects with an `ApiError`. */
 export class ApiConnection {
@@ -79,6 +81,28 @@ export class ApiConnection {
     )
   }
 
+  /** Streams an authenticated GET into the download cache, and returns the file's URI. */
+  async downloadFile(download: DownloadRequest): Promise<string> {
+    const { apiUrl, fileStore, network } = this.services
+    const { path, downloadPath, onProgress } = download
+    await this.runTransfer(async (signal, restartTimeout) => {
+      const request = new Request(apiUrl + path, { headers: this.headers })
+      const response = await network.fetch(request, { signal })
+      const result = { status: response.status, headers: response.headers, body: "" }
+      if (!response.ok) return { ...result, body: await response.text() }
+      // A captive portal's page must not be cached as the file.
+      if (findResponseError(result)) return result
+      await storeResponseBody(fileStore, response, downloadPath, (fraction) => {
+        restartTimeout()
+        onProgress?.(fraction)
+      })
+      return result
+    }, download)
+    const uri = fileStore.findDownload(downloadPath)
+    if (!uri) throw new ApiError("refused", "download_not_stored")
+    return uri
+  }
+
   /** Without `width`, the source is the full-size file. */
   getImageSource(mediaId: string, width?: VariantWidth): RemoteImageSource {
     return {
@@ -102,11 +126,17 @@ export class ApiConnection {
     return new Response(body || null, { status })
   }
 
-  private async runTransfer(transfer: Transfer): Promise<HttpResult> {
+  private async runTransfer(
+    transfer: Transfer,
+    { signal, timeoutMs = INACTIVITY_TIMEOUT_MS }: TransferOptions = {},
+  ): Promise<HttpResult> {
     if (this.isClosed) throw new ApiError("offline", "offline")
+    if (signal?.aborted) throw new ApiError("refused", "cancelled")
     const controller = new AbortController()
+    const abortTransfer = (): void => controller.abort()
     const startTimeout = (): (() => void) =>
-      this.services.clock.startTimer(INACTIVITY_TIMEOUT_MS, () => controller.abort())
+      this.services.clock.startTimer(timeoutMs, abortTransfer)
+    signal?.addEventListener("abort", abortTransfer)
     let cancelTimeout = startTimeout()
     this.activeControllers.add(controller)
 
@@ -118,12 +148,15 @@ export class ApiConnection {
       })
       error = findResponseError(result)
       if (!error) return result
-    } catch {
+    } catch (cause) {
+      if (cause instanceof ApiError) throw cause
+      if (signal?.aborted) throw new ApiError("refused", "cancelled")
       // Expo's network errors and aborts share one type, so only the signal tells them apart.
       const isTimeout = controller.signal.aborted && !this.isClosed
       error = isTimeout ? new ApiError("transient", "timeout") : new ApiError("offline", "offline")
     } finally {
       cancelTimeout()
+      signal?.removeEventListener("abort", abortTransfer)
       this.activeControllers.delete(controller)
     }
     if (!this.isClosed) this.onError?.(error)

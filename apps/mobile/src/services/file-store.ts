@@ -1,4 +1,4 @@
-import { Directory, File, Paths, UploadType } from "expo-file-system"
+import { Directory, File, FileMode, Paths, UploadType } from "expo-file-system"
 
 export interface UploadRequest {
   url: string
@@ -14,9 +14,22 @@ export interface HttpResult {
   body: string
 }
 
+export interface FileSample {
+  byteCount: number
+  header: Uint8Array
+}
+
+/** Writes to a temporary file, so that an interrupted download is never found as complete. */
+export interface DownloadWriter {
+  writeBytes(bytes: Uint8Array<ArrayBuffer>): void
+  commitFile(): Promise<void>
+  discardFile(): Promise<void>
+}
+
 /**
  * Files that survive restarts. A `path` is relative to the document directory, because an iOS
- * update changes that directory's absolute path.
+ * update changes that directory's absolute path. A `downloadPath` is relative to the download
+ * cache, which the system can purge.
  */
 export interface FileStore {
   getUri(path: string): string
@@ -27,10 +40,30 @@ export interface FileStore {
   listFiles(directory: string): Promise<string[]>
   /** Sends a multipart form with the file as its `file` field. Resolves for any HTTP status. */
   uploadFile(path: string, request: UploadRequest): Promise<HttpResult>
+  /** Reads the size and the first `headerLength` bytes of a picker's output. */
+  readSample(sourceUri: string, headerLength: number): Promise<FileSample>
+  /** Returns the URI of a complete download, or null. */
+  findDownload(downloadPath: string): string | null
+  createDownload(downloadPath: string): DownloadWriter
+  /** Gives a file that has not been uploaded a download's name, and returns the copy's URI. */
+  copyToDownloads(path: string, downloadPath: string): Promise<string>
+  removeDownloads(): Promise<void>
 }
+
+const DOWNLOAD_DIRECTORY = "downloads"
 
 function getFile(path: string): File {
   return new File(Paths.document, path)
+}
+
+function getDownloadFile(downloadPath: string): File {
+  return new File(Paths.cache, DOWNLOAD_DIRECTORY, downloadPath)
+}
+
+function createPartialFile(downloadPath: string): File {
+  const file = getDownloadFile(`${downloadPath}.part`)
+  file.create({ intermediates: true, overwrite: true })
+  return file
 }
 
 export const deviceFileStore: FileStore = {
@@ -66,5 +99,50 @@ export const deviceFileStore: FileStore = {
         onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
     })
     return { ...result, headers: new Headers(result.headers) }
+  },
+
+  async readSample(sourceUri, headerLength) {
+    const file = new File(sourceUri)
+    if (file.size === 0) return { byteCount: 0, header: new Uint8Array() }
+    const handle = file.open(FileMode.ReadOnly)
+    try {
+      return { byteCount: file.size, header: handle.readBytes(Math.min(headerLength, file.size)) }
+    } finally {
+      handle.close()
+    }
+  },
+
+  findDownload(downloadPath) {
+    const file = getDownloadFile(downloadPath)
+    return file.exists ? file.uri : null
+  },
+
+  createDownload(downloadPath) {
+    const file = createPartialFile(downloadPath)
+    const handle = file.open(FileMode.WriteOnly)
+    return {
+      writeBytes: (bytes) => handle.writeBytes(bytes),
+      async commitFile() {
+        handle.close()
+        await file.move(getDownloadFile(downloadPath), { overwrite: true })
+      },
+      async discardFile() {
+        file.delete()
+        handle.close()
+      },
+    }
+  },
+
+  async copyToDownloads(path, downloadPath) {
+    const file = createPartialFile(downloadPath)
+    const destination = getDownloadFile(downloadPath)
+    await getFile(path).copy(file, { overwrite: true })
+    await file.move(destination, { overwrite: true })
+    return destination.uri
+  },
+
+  async removeDownloads() {
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY)
+    if (directory.exists) directory.delete()
   },
 }

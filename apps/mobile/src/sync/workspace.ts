@@ -73,6 +73,7 @@ export class Workspace {
     await this.close()
     await removeConfirmedRecords(this.storage)
     await this.services.imageCache.clearImages()
+    await this.services.fileStore.removeDownloads()
   }
 
   async removeAllData(): Promise<void> {

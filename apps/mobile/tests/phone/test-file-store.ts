@@ -38,6 +38,34 @@ export class TestFileStore {
     return { status: response.status, headers: response.headers, body: await response.text() }
   }
 
+  readSample = async (sourceUri, headerLength) => {
+    const file = await fs.openAsBlob(sourceUri)
+    const header = new Uint8Array(await file.slice(0, headerLength).arrayBuffer())
+    return { byteCount: file.size, header }
+  }
+
+  getDownloadUri = (downloadPath) => path.join(this.cacheDirectory, "downloads", downloadPath)
+  removeDownloads = async () => fs.rmSync(this.getDownloadUri(""), { recursive: true, force: true })
+
+  findDownload = (downloadPath) => {
+    const uri = this.getDownloadUri(downloadPath)
+    return fs.existsSync(uri) ? uri : null
+  }
+
+  createDownload = (downloadPath) => {
+    const partialUri = this.writeCacheFile("")
+    return {
+      writeBytes: (bytes) => fs.appendFileSync(partialUri, bytes),
+      commitFile: async () => fs.cpSync(partialUri, this.getDownloadUri(downloadPath)),
+      discardFile: async () => fs.rmSync(partialUri),
+    }
+  }
+
+  copyToDownloads = async (filePath, downloadPath) => {
+    fs.cpSync(this.getUri(filePath), this.getDownloadUri(downloadPath))
+    return this.getDownloadUri(downloadPath)
+  }
+
   /** Returns the URI of a new cache file, like a picker's or an encoder's output. */
   writeCacheFile(content) {
     const uri = path.join(this.cacheDirectory, randomUUID())

@@ -23,8 +23,15 @@ def build_identity_key(sheet_number: str | None, title: str) -> str:
     return f"{sheet_key}\n{normalize_text(title, TITLE_SEPARATORS)}"
 
 
+def split_identity_key(identity_key: str) -> tuple[str, str]:
+    sheet_key, _, title_key = identity_key.partition("\n")
+    return sheet_key, title_key
+
+
 def format_drawing_name(drawing: Drawing) -> str:
-    return f"{drawing.sheet_number} {drawing.title}" if drawing.sheet_number else drawing.title
+    if drawing.sheet_number in (None, drawing.title):
+        return drawing.title
+    return f"{drawing.sheet_number} {drawing.title}"
 
 
 def format_revision_label(label: str) -> str:

@@ -1,0 +1,59 @@
+import Maximize from "lucide-react-native/icons/maximize"
+import Share from "lucide-react-native/icons/share"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { Badge } from "@/components/ui/badge"
+import { Button } from "@/components/ui/button"
+import { Text } from "@/components/ui/text"
+import { Touchable } from "@/components/ui/touchable"
+import { SyncBadge } from "@/features/workspace/sync-badge"
+
+import type { Revision } from "./drawing-rules"
+import { RevisionStatus } from "./revision-status"
+import { RevisionThumbnail } from "./revision-thumbnail"
+import type { RevisionFiles } from "./use-revision-files"
+
+interface Props {
+  title: string
+  revision: Revision
+  files: RevisionFiles
+}
+
+export function CurrentRevision({ title, revision, files }: Props): ReactNode {
+  return (
+    <>
+      <Touchable
+        aria-label="Open the current revision"
+        onPress={() => files.openRevision(revision)}
+      >
+        <RevisionThumbnail revision={revision} width={1280} className="w-full rounded-xl" />
+      </Touchable>
+      <View className="mb-1 gap-1.5">
+        <Text variant="title" selectable>
+          {title}
+        </Text>
+        <RevisionStatus revision={revision}>
+          {revision.pageCount > 1 && <Badge label={`${revision.pageCount} pages`} />}
+          <SyncBadge syncState={revision.syncState} />
+        </RevisionStatus>
+      </View>
+      <View className="flex-row gap-3">
+        <Button
+          label="Open"
+          glyph={Maximize}
+          variant="secondary"
+          className="flex-1"
+          onPress={() => files.openRevision(revision)}
+        />
+        <Button
+          label="Share"
+          glyph={Share}
+          variant="secondary"
+          className="flex-1"
+          onPress={() => files.shareRevision(revision)}
+        />
+      </View>
+    </>
+  )
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native"
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import History from "lucide-react-native/icons/history"
+import { memo, type ReactNode } from "react"
+import { View } from "react-native"
+
+import { Badge } from "@/components/ui/badge"
+import { Icon } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+import { FieldError } from "@/components/ui/text-field"
+import { Touchable } from "@/components/ui/touchable"
+import { SyncBadge } from "@/features/workspace/sync-badge"
+
+import type { DrawingSummary } from "./drawing-rules"
+import { formatRevisionLabel } from "./revision-labels"
+import { describeSupersession, RevisionStatus } from "./revision-status"
+import { RevisionThumbnail } from "./revision-thumbnail"
+import { describeFailure, useDrawingFailures } from "./use-drawing-failures"
+
+export const DrawingRow = memo(function DrawingRow({
+  summary: { drawing, revisions, current, syncState },
+}: {
+  summary: DrawingSummary
+}): ReactNode {
+  const navigation = useNavigation()
+  const previous = revisions.at(-2)
+  return (
+    <Touchable
+      accessibilityHint="Opens the drawing and its history"
+      className="gap-2 border-b border-border py-3"
+      onPress={() => navigation.navigate("Drawing", { drawingId: drawing.id })}
+    >
+      <View className="flex-row items-center gap-3">
+        <RevisionThumbnail revision={current} className="w-[32%] max-w-36" />
+        <View className="flex-1 gap-0.5">
+          {drawing.sheetNumber !== null && <Text variant="caption">{drawing.sheetNumber}</Text>}
+          <Text variant="strong" numberOfLines={2}>
+            {drawing.title}
+          </Text>
+          <RevisionStatus revision={current}>
+            {syncState === "failed" ? (
+              <Badge tone="destructive" glyph={CircleAlert} label="Failed" />
+            ) : (
+              <SyncBadge syncState={syncState} />
+            )}
+          </RevisionStatus>
+          {previous && (
+            <View className="mt-1 flex-row items-center gap-1.5">
+              <Icon glyph={History} size={14} color="muted-foreground" />
+              <Text variant="caption" className="flex-1">
+                {formatRevisionLabel(previous.label)} · {describeSupersession(previous)}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+      {syncState === "failed" && <FailureReasons drawingId={drawing.id} />}
+    </Touchable>
+  )
+})
+
+function FailureReasons({ drawingId }: { drawingId: string }): ReactNode {
+  return <FieldError message={useDrawingFailures(drawingId).map(describeFailure).join("\n")} />
+}

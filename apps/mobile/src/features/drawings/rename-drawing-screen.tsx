@@ -1,0 +1,53 @@
+import type { ReactNode } from "react"
+
+import { FormBody } from "@/components/form/form-body"
+import { FormTextField } from "@/components/form/form-text-field"
+import { LeaveDialog } from "@/components/form/leave-guard"
+import { Screen } from "@/components/layout/screen"
+import { ScreenHeader } from "@/components/layout/screen-header"
+import { Button } from "@/components/ui/button"
+import { DeletedRecordScreen } from "@/features/workspace/deleted-record-screen"
+import { useRecord } from "@/features/workspace/use-records"
+import type { ScreenProps } from "@/lib/routes"
+
+import type { Drawing } from "./drawing-rules"
+import { useRenameForm } from "./use-rename-form"
+
+export function RenameDrawingScreen({ route }: ScreenProps<"RenameDrawing">): ReactNode {
+  const drawing = useRecord("drawing", route.params.drawingId)
+  return drawing ? <RenameForm drawing={drawing} /> : <DeletedRecordScreen noun="drawing" />
+}
+
+function RenameForm({ drawing }: { drawing: Drawing }): ReactNode {
+  const { form, guard, save } = useRenameForm(drawing)
+  return (
+    <Screen>
+      <ScreenHeader leading="close" title="Rename drawing" />
+      <FormBody
+        errorMessage={save.errorMessage}
+        footer={<Button label="Save changes" isBusy={save.isPending} onPress={() => save.run()} />}
+      >
+        <FormTextField
+          control={form.control}
+          name="sheetNumber"
+          label="Sheet number"
+          isOptional
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("title")}
+        />
+        <FormTextField
+          control={form.control}
+          name="title"
+          label="Title"
+          autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={() => save.run()}
+        />
+      </FormBody>
+      <LeaveDialog guard={guard} />
+    </Screen>
+  )
+}

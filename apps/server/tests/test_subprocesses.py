@@ -1,0 +1,21 @@
+from datetime import timedelta
+
+import pytest
+
+from corbel.subprocesses import SubprocessError, SubprocessTimeoutError, run_module_blocking
+
+TIMEOUT = timedelta(seconds=30)
+
+
+def test_module_output_is_returned():
+    assert b"January 2027" in run_module_blocking("calendar", "2027", "1", timeout=TIMEOUT)
+
+
+def test_failure_names_the_module_and_its_exit_status():
+    with pytest.raises(SubprocessError, match="module=calendar exited with status=2"):
+        run_module_blocking("calendar", "not-a-year", timeout=TIMEOUT)
+
+
+def test_module_is_killed_after_its_timeout():
+    with pytest.raises(SubprocessTimeoutError):
+        run_module_blocking("timeit", "import time; time.sleep(60)", timeout=timedelta(seconds=0.2))

@@ -1,0 +1,67 @@
+import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises"
+import { tmpdir } from "node:os"
+import path from "node:path"
+
+import { REVISION_B_PATH } from "../../../testing/drawings"
+import type { Driver } from "../driver"
+
+const SHEET_NAMES = [
+  "A101_Ground_Floor_Rev_C.PDF",
+  "20270106 - Kitchen Elevations.pdf",
+  "E-101 Lighting Layout Rev A.pdf",
+  "A-102 First Floor Plan Rev A.pdf",
+  "A-103 Roof Plan Rev A.pdf",
+  "A-301 Section A-A.pdf",
+  "A-401 Stair Details.pdf",
+  "P-101 Water Supply.pdf",
+]
+
+async function chooseSet(driver: Driver, directory: string): Promise<void> {
+  const sheet = await readFile(REVISION_B_PATH)
+  const contents = new Map<string, Buffer | string>(SHEET_NAMES.map((name) => [name, sheet]))
+  contents.set("A-100 Site Plan.pdf", sheet.subarray(0, 2000)).set("Survey.dwg", "AC1032")
+  for (const [name, content] of contents) await writeFile(path.join(directory, name), content)
+  const filePaths = [...contents.keys()].map((name) => path.join(directory, name))
+  await driver.chooseFiles("Upload revision", filePaths)
+  await driver.waitForText("Review and issue")
+}
+
+export async function runScenario(driver: Driver): Promise<void> {
+  await driver.signIn()
+  await driver.pressControl(/^Orchard Pavilion/)
+  await driver.pressControl("Drawings", "tab")
+  await driver.captureScreen("empty")
+  await driver.pressControl("Back")
+  await driver.pressControl(/^Courtyard House/)
+  await driver.pressControl("Drawings", "tab")
+  await driver
+    .findControl(/Lighting Layout/)
+    .locator("img")
+    .waitFor()
+  await driver.captureScreen("list")
+  await driver.pressControl(/Ground Floor Plan/)
+  await driver.captureScreen("drawing")
+  await driver.chooseFiles("Upload revision", [REVISION_B_PATH])
+  await driver.fillField("Revision", "C")
+  await driver.captureScreen("review-one")
+  await driver.pressControl("Close")
+  await driver.pressControl("Discard")
+  await driver.pressControl("Back")
+
+  const directory = await mkdtemp(path.join(tmpdir(), "corbel-set-"))
+  await chooseSet(driver, directory).finally(() => rm(directory, { recursive: true }))
+  await driver.captureScreen("review-set")
+  await driver.pressControl("Leave out 1 file")
+  await driver.pressControl("Issue 8 sheets")
+  await driver.captureScreen("replace-gfc")
+  await driver.pressControl("Go back")
+  await driver.pressControl("Good for construction", "switch")
+  await driver.pressControl("Issue 8 sheets")
+  await driver.waitForText("damaged or incomplete")
+  await driver.captureScreen("list-with-failure")
+  await driver.pressControl(/Site Plan/)
+  await driver.captureScreen("refused-file")
+
+  await driver.page.goto(driver.servers.clientUrl)
+  await driver.capturePage("client-page")
+}
