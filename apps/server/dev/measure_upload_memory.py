@@ -2,6 +2,7 @@
 
 import os
 import re
+import time
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor, wait
 from pathlib import Path
@@ -10,7 +11,7 @@ from tempfile import TemporaryDirectory
 import psutil
 
 from corbel.schemas import MEGABYTE
-from dev.api_client import ApiClient
+from dev.api_client import ApiClient, Json
 from dev.databases import create_temporary_database
 from dev.production_sandbox import build_environment, run_production_entry, run_smtp_server
 from dev.seed.drawings import create_drawing, create_revision, read_drawing
@@ -38,13 +39,21 @@ def print_memory_increase(name: str, worker: psutil.Process, action: Callable[[]
     print(f"{name}: +{(peak - baseline) / MEGABYTE:.1f} MB from {baseline / MEGABYTE:.0f} MB")
 
 
+def upload_and_await_preview(client: ApiClient, drawing: Json, content: bytes) -> None:
+    create_revision(client, drawing, content)
+    while not client.list_records("drawingRevision")[0]["hasPreview"]:
+        time.sleep(0.5)
+
+
 def measure_transfers(client: ApiClient, worker: psutil.Process) -> None:
     client.create_studio()
     project = client.create_project()
     drawing = create_drawing(client, project)
     content = build_large_pdf()
     archive_path = f"/c/{project['shareToken']}/drawings.zip"
-    print_memory_increase("Upload", worker, lambda: create_revision(client, drawing, content))
+    print_memory_increase(
+        "Upload", worker, lambda: upload_and_await_preview(client, drawing, content)
+    )
     print_memory_increase("ZIP", worker, lambda: client.get(archive_path).raise_for_status())
 
 

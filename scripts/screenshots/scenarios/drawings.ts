@@ -58,6 +58,10 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl("Good for construction", "switch")
   await driver.pressControl("Issue 8 sheets")
   await driver.waitForText("damaged or incomplete")
+  await driver
+    .findControl(/Roof Plan/)
+    .locator("img")
+    .waitFor()
   await driver.captureScreen("list-with-failure")
   await driver.pressControl(/Site Plan/)
   await driver.captureScreen("refused-file")

@@ -3,6 +3,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert"
 import History from "lucide-react-native/icons/history"
 import { memo, type ReactNode } from "react"
 import { View } from "react-native"
+import { shallow } from "zustand/shallow"
 
 import { Badge } from "@/components/ui/badge"
 import { Icon } from "@/components/ui/icon"
@@ -17,11 +18,22 @@ import { describeSupersession, RevisionStatus } from "./revision-status"
 import { RevisionThumbnail } from "./revision-thumbnail"
 import { describeFailure, useDrawingFailures } from "./use-drawing-failures"
 
-export const DrawingRow = memo(function DrawingRow({
-  summary: { drawing, revisions, current, syncState },
-}: {
+interface Props {
   summary: DrawingSummary
-}): ReactNode {
+}
+
+/** A sync rebuilds every summary and unsynced record, and a set causes one for each sheet. */
+export const DrawingRow = memo(
+  DrawingRowContent,
+  ({ summary: first }, { summary: second }) =>
+    first.syncState === second.syncState &&
+    shallow(first.drawing, second.drawing) &&
+    shallow(first.current, second.current) &&
+    shallow(first.revisions.at(-2), second.revisions.at(-2)),
+)
+
+function DrawingRowContent({ summary }: Props): ReactNode {
+  const { drawing, revisions, current, syncState } = summary
   const navigation = useNavigation()
   const previous = revisions.at(-2)
   return (
@@ -57,7 +69,7 @@ export const DrawingRow = memo(function DrawingRow({
       {syncState === "failed" && <FailureReasons drawingId={drawing.id} />}
     </Touchable>
   )
-})
+}
 
 function FailureReasons({ drawingId }: { drawingId: string }): ReactNode {
   return <FieldError message={useDrawingFailures(drawingId).map(describeFailure).join("\n")} />

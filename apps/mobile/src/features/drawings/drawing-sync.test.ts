@@ -46,6 +46,18 @@ async function listServerLabels(owner) {
   return revisions.map(({ label }) => label)
 }
 
+test("every sheet of a 40-sheet set reaches the server", async () => {
+  const context = await setUpSyncedPhone()
+  const documents = Array.from({ length: 40 }, (_, index) =>
+    createDocument(context.phone, `A-${101 + index} Plan.jpg`),
+  )
+
+  await issueDocuments(context, ...documents)
+  await waitUntilSynced(context.workspace)
+
+  expect(await listServerLabels(context.owner)).toEqual(Array(40).fill("A"))
+})
+
 test("a revision waits for the earlier one whose upload is delayed", async () => {
   const context = await setUpDrawing()
   const { owner, phone, workspace } = context

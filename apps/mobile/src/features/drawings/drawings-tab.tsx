@@ -34,12 +34,15 @@ export function DrawingsTab({ projectId }: { projectId: string }): ReactNode {
   const header = (
     <View className="gap-3 pb-1 pt-1">
       {drawings.length > 0 && (
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Text variant="secondary">{formatDrawingCounts(drawings)}</Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="secondary" className="flex-1">
+            {formatDrawingCounts(drawings)}
+          </Text>
           <Button
             label="Upload revision"
             variant="secondary"
             size="compact"
+            className="max-w-[65%]"
             {...uploadButtonProps}
           />
         </View>
@@ -79,7 +82,7 @@ export function DrawingsTab({ projectId }: { projectId: string }): ReactNode {
         <EmptyState
           illustration={SHEET_ILLUSTRATION}
           title="No drawings yet"
-          message="Pick one sheet or a whole set, and your client always sees the latest revision."
+          message="Pick one sheet or a whole set of PDFs and images."
         >
           <Button label="Upload drawings" {...uploadButtonProps} />
         </EmptyState>

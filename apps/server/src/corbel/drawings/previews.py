@@ -2,11 +2,9 @@
 
 import logging
 from datetime import timedelta
-from pathlib import Path
 from uuid import UUID
 
 from anyio import to_thread
-from PIL import Image
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,8 +14,7 @@ from corbel.drawings.models import DrawingRevision, PreviewTask
 from corbel.errors import NotFoundError
 from corbel.media.models import Media
 from corbel.media.pdfs import render_pdf_page
-from corbel.media.processing import write_variants
-from corbel.media.storage import flush_directory
+from corbel.media.storage import VariantWidth, flush_directory, get_file_name
 from corbel.subprocesses import SubprocessError
 from corbel.sync.sequencing import lock_studio
 
@@ -63,18 +60,11 @@ async def render_preview(context: AppContext, session: AsyncSession, revision_id
         return
     storage = context.media_storage
     async with storage.create_staging_directory() as directory:
-        page_path = directory / "page.png"
-        await render_pdf_page(storage.get_path(media), 0, PREVIEW_LONG_EDGE, page_path)
-        await to_thread.run_sync(convert_to_variants, page_path)
+        max_widths = {directory / get_file_name(width): width.value for width in VariantWidth}
+        await render_pdf_page(storage.get_path(media), 0, PREVIEW_LONG_EDGE, max_widths)
+        await to_thread.run_sync(flush_directory, directory)
         await lock_studio(session, media.studio_id)
         # The revision can have been deleted during the render.
         if revision := await session.get(DrawingRevision, revision_id):
             await to_thread.run_sync(storage.add_files, directory, media)
             revision.has_preview = True
-
-
-def convert_to_variants(page_path: Path) -> None:
-    with Image.open(page_path) as image:
-        write_variants(image, page_path.parent)
-    page_path.unlink()
-    flush_directory(page_path.parent)

@@ -8,8 +8,8 @@ import resource
 import sys
 from contextlib import suppress
 
-from pypdfium2 import PdfDocument, PdfiumError
-from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
+from pypdfium2 import PdfDocument, PdfiumError  # type: ignore[import-untyped]
+from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY  # type: ignore[import-untyped]
 
 MAX_MEMORY_BYTE_COUNT = 2 * 1024**3
 
@@ -25,12 +25,15 @@ def inspect_document(path: str) -> None:
         json.dump({"is_encrypted": False, "page_count": len(document)}, sys.stdout)
 
 
-def render_page(path: str, page_index: str, long_edge: str, output_path: str) -> None:
+def render_page(path: str, page_index: str, long_edge: str, max_widths_json: str) -> None:
     document = PdfDocument(path)
     document.init_forms()
     page = document[int(page_index)]
-    bitmap = page.render(scale=int(long_edge) / max(page.get_size()))
-    bitmap.to_pil().save(output_path, "PNG", compress_level=1)
+    image = page.render(scale=int(long_edge) / max(page.get_size())).to_pil()
+    max_widths: dict[str, int] = json.loads(max_widths_json)
+    for output_path, max_width in sorted(max_widths.items(), key=lambda item: -item[1]):
+        image.thumbnail((max_width, image.height))
+        image.save(output_path, "WEBP", quality=80, method=2)
 
 
 if __name__ == "__main__":

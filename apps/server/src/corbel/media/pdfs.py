@@ -52,7 +52,13 @@ def is_truncated(path: Path) -> bool:
     return not marker or OBJECT_HEADER_PATTERN.search(remainder) is not None
 
 
-async def render_pdf_page(path: Path, page_index: int, long_edge: int, output_path: Path) -> None:
-    """Write the page to `output_path` as a PNG of `long_edge` pixels, or raise SubprocessError."""
-    arguments = (path, str(page_index), str(long_edge), output_path)
+async def render_pdf_page(
+    path: Path, page_index: int, long_edge: int, max_widths: dict[Path, int]
+) -> None:
+    """Render the page at `long_edge` pixels, and write a WebP to each path in `max_widths`.
+
+    The pixels never enter this process. A failure raises SubprocessError.
+    """
+    max_widths_json = json.dumps({str(output): width for output, width in max_widths.items()})
+    arguments = (path, str(page_index), str(long_edge), max_widths_json)
     await run_module(WORKER_MODULE, "render", *arguments, timeout=RENDER_TIMEOUT)
