@@ -31,6 +31,8 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.waitForText("You're invited")
   await driver.captureScreen("invitation")
 
-  await driver.page.goto(`${driver.servers.apiUrl}/privacy`)
+  await driver.page.goto(driver.servers.clientUrl)
+  await driver.capturePage("client-page-contact")
+  await driver.pressControl("Privacy", "link")
   await driver.capturePage("privacy")
 }

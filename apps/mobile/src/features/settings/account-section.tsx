@@ -4,7 +4,6 @@ import Smartphone from "lucide-react-native/icons/smartphone"
 import { type ReactNode, useState } from "react"
 
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
-import { ListRow } from "@/components/ui/list-row"
 import { showToast } from "@/components/ui/toast"
 import { useSessionManager } from "@/features/session/session-context"
 import { MemberAvatar } from "@/features/team/member-avatar"
@@ -13,7 +12,7 @@ import { useUnsyncedOperations } from "@/features/workspace/use-sync-status"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatCount } from "@/lib/text"
 
-import { NavigationRow, SettingsSection } from "./settings-layout"
+import { NavigationRow, SettingsRow, SettingsSection } from "./settings-layout"
 
 export function AccountSection(): ReactNode {
   const navigation = useNavigation()
@@ -30,13 +29,13 @@ export function AccountSection(): ReactNode {
           onPress={() => navigation.navigate("DisplayName")}
         />
       )}
-      <ListRow
+      <SettingsRow
         title="Sign out other devices"
         subtitle="If you've lost a phone"
         glyph={Smartphone}
         onPress={() => setDialog("otherDevices")}
       />
-      <ListRow title="Sign out" glyph={LogOut} onPress={() => setDialog("thisDevice")} />
+      <SettingsRow title="Sign out" glyph={LogOut} onPress={() => setDialog("thisDevice")} />
       {dialog === "thisDevice" && <SignOutDialog onClose={() => setDialog(null)} />}
       {dialog === "otherDevices" && <OtherDevicesDialog onClose={() => setDialog(null)} />}
     </SettingsSection>

@@ -58,13 +58,23 @@ export function DeleteDataScreen(): ReactNode {
       <FormBody
         errorMessage={deleteData.errorMessage}
         footer={
-          <Button
-            label={isOwner ? "Delete studio" : "Delete my account"}
-            variant="destructive"
-            disabled={isOwner && !matchesStudioName(typedName, studio.name)}
-            isBusy={deleteData.isPending}
-            onPress={() => deleteData.run()}
-          />
+          <>
+            {isOwner && (
+              <TextField
+                label="Type the studio's name to confirm"
+                value={typedName}
+                onChangeText={setTypedName}
+                autoCorrect={false}
+              />
+            )}
+            <Button
+              label={isOwner ? "Delete studio" : "Delete my account"}
+              variant="destructive"
+              disabled={isOwner && !matchesStudioName(typedName, studio.name)}
+              isBusy={deleteData.isPending}
+              onPress={() => deleteData.run()}
+            />
+          </>
         }
       >
         <View className="gap-1 pt-2">
@@ -93,14 +103,6 @@ export function DeleteDataScreen(): ReactNode {
             tone="warning"
             glyph={CreditCard}
             message="This doesn't cancel Pro. Cancel it in your phone's store."
-          />
-        )}
-        {isOwner && (
-          <TextField
-            label="Type the studio's name to confirm"
-            value={typedName}
-            onChangeText={setTypedName}
-            autoCorrect={false}
           />
         )}
       </FormBody>

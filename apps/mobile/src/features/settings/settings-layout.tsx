@@ -47,8 +47,18 @@ export function SettingsSection({ title, children }: SectionProps): ReactNode {
   )
 }
 
+/** Its icon takes an avatar's width, so that the titles of all rows align. */
+export function SettingsRow({ glyph, ...props }: ListRowProps): ReactNode {
+  const icon = glyph && (
+    <View className="w-11 items-center">
+      <Icon glyph={glyph} color={props.isDestructive ? "destructive" : "foreground"} />
+    </View>
+  )
+  return <ListRow leading={icon} {...props} />
+}
+
 /** A row that opens another screen if it has `onPress`. */
 export function NavigationRow(props: ListRowProps): ReactNode {
   const chevron = <Icon glyph={ChevronRight} size={18} color="muted-foreground" />
-  return <ListRow trailing={props.onPress && chevron} {...props} />
+  return <SettingsRow trailing={props.onPress && chevron} {...props} />
 }

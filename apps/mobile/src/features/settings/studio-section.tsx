@@ -21,12 +21,13 @@ export function StudioSection(): ReactNode {
   const invitationCount = useRecords("invitation").length
   const activeCount = countActiveProjects(useRecords("project"))
   if (!studio) return <AfterFirstDownload shape="row">{null}</AfterFirstDownload>
+  const region = `${studio.currency} · ${formatTimeZone(studio.timeZone)}`
   return (
     <SettingsSection title="Studio">
       <NavigationRow
         aria-label={`Studio details, ${studio.name}`}
         title={studio.name}
-        subtitle={`${studio.currency} · ${formatTimeZone(studio.timeZone)}`}
+        subtitle={isOwner ? region : `${region} · Set by the owner`}
         leading={<StudioLogo size={44} />}
         onPress={isOwner ? () => navigation.navigate("StudioDetails") : undefined}
       />
