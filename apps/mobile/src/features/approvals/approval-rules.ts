@@ -1,4 +1,5 @@
 import type { Records } from "@/api/types"
+import { formatRevisionLabel } from "@/features/drawings/revision-labels"
 import { countDaysSince } from "@/lib/dates"
 import { formatCount } from "@/lib/text"
 import type { LocalRecord } from "@/sync/record-view"
@@ -31,10 +32,6 @@ export function compareApprovals(first: Approval, second: Approval): number {
 export function formatWaitingTime({ createdAt }: Approval): string {
   const dayCount = countDaysSince(createdAt)
   return dayCount > 0 ? `Waiting ${formatCount(dayCount, "day")}` : "Waiting"
-}
-
-export function formatRevisionLabel(label: string): string {
-  return /^rev/i.test(label) ? label : `Rev ${label}`
 }
 
 /** "Ground Floor Plan, Rev B". */

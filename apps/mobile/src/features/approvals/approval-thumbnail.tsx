@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
+import { RevisionThumbnail } from "@/features/drawings/revision-thumbnail"
 import { MediaImage } from "@/features/photos/media-image"
 import { useRecord } from "@/features/workspace/use-records"
 
@@ -11,12 +12,13 @@ import type { Approval } from "./approval-rules"
 
 export function ApprovalThumbnail({ approval }: { approval: Approval }): ReactNode {
   const revision = useRecord("drawingRevision", approval.revisionId)
-  const previewId = revision?.hasPreview ? revision.mediaId : undefined
-  const mediaId = approval.chosenPhotoId ?? approval.photoIds[0] ?? previewId
+  const mediaId = approval.chosenPhotoId ?? approval.photoIds[0]
   return (
     <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-[10px] border border-border bg-muted">
       {mediaId ? (
         <MediaImage mediaId={mediaId} width={400} className="h-full w-full" />
+      ) : revision ? (
+        <RevisionThumbnail revision={revision} className="h-16 rounded-none border-0" />
       ) : (
         <Icon
           glyph={approval.type === "drawing" ? FileText : SwatchBook}

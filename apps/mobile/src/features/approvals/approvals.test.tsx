@@ -1,7 +1,6 @@
-import { randomUUID } from "node:crypto"
-
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { createApproval, getRequestUrl, postDecision } from "@testing/approval-requests"
+import { createDrawing, createRevision } from "@testing/drawings"
 import {
   addGalleryPhotos,
   expectServerRecords,
@@ -34,17 +33,10 @@ async function withdrawRequest() {
   await pressControl("Withdraw")
 }
 
-async function createRevision(owner, drawingId, label) {
-  const id = randomUUID()
-  const body = { id, label, isGFC: false, mediaId: await owner.uploadMedia("drawingRevision", id) }
-  return owner.sendJson("POST", `/drawings/${drawingId}/revisions`, body)
-}
-
 async function setUpDrawing() {
   const studio = await setUpStudio()
-  const drawing = { id: randomUUID(), projectId: studio.project.id, title: "Ground Floor Plan" }
-  await studio.owner.sendJson("POST", "/drawings", drawing)
-  return { ...studio, revision: await createRevision(studio.owner, drawing.id, "A") }
+  const drawing = await createDrawing(studio.owner, studio.project)
+  return { ...studio, drawing, revision: await createRevision(studio.owner, drawing) }
 }
 
 test("acceptance 7: the client's approval appears in the open app with its date", async () => {
@@ -93,9 +85,9 @@ test("a drawing request takes its title from the linked revision", async () => {
 })
 
 test("a request withdrawn by a new revision can be asked again from Activity", async () => {
-  const { owner, project, phone, revision } = await setUpDrawing()
+  const { owner, project, phone, drawing, revision } = await setUpDrawing()
   await createApproval(owner, project, { type: "drawing", revisionId: revision.id })
-  const nextRevision = await createRevision(owner, revision.drawingId, "B")
+  const nextRevision = await createRevision(owner, drawing, { label: "B" })
   launchApp(phone)
   await openDrawerScreen("Activity")
   await pressControl(/Withdrawn automatically because Rev A was replaced/)

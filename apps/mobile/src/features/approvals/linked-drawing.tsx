@@ -8,29 +8,18 @@ import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Icon } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
-import { MediaImage } from "@/features/photos/media-image"
+import { formatRevisionLabel } from "@/features/drawings/revision-labels"
+import { RevisionThumbnail } from "@/features/drawings/revision-thumbnail"
 import { useRecord } from "@/features/workspace/use-records"
 
-import {
-  type Approval,
-  describeAutomaticWithdrawal,
-  formatRevisionLabel,
-  formatRevisionTitle,
-} from "./approval-rules"
+import { type Approval, describeAutomaticWithdrawal, formatRevisionTitle } from "./approval-rules"
 
 /** The first page of the revision that the client was asked about, even once it is superseded. */
 export function LinkedDrawingPreview({ approval }: { approval: Approval }): ReactNode {
   const revision = useRecord("drawingRevision", approval.revisionId)
-  if (!revision?.hasPreview) return null
-  return (
-    <MediaImage
-      mediaId={revision.mediaId}
-      width={1280}
-      contentFit="contain"
-      label={`Preview of ${formatRevisionLabel(revision.label)}`}
-      className="aspect-[7/5] w-full rounded-xl border border-border"
-    />
-  )
+  return revision?.hasPreview ? (
+    <RevisionThumbnail revision={revision} width={1280} className="w-full" />
+  ) : null
 }
 
 export function LinkedDrawingRow({ approval }: { approval: Approval }): ReactNode {

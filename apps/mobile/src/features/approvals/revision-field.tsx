@@ -6,7 +6,7 @@ import { type UseFormReturn, useWatch } from "react-hook-form"
 import { Icon } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { OptionSheet } from "@/components/ui/option-sheet"
-import { useProjectRecords, useRecords } from "@/features/workspace/use-records"
+import { useDrawings } from "@/features/drawings/use-drawings"
 
 import type { ApprovalFormValues } from "./approval-form-schema"
 import { formatRevisionTitle } from "./approval-rules"
@@ -22,9 +22,7 @@ interface Props {
 export function RevisionField({ form, projectId }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
   const revisionId = useWatch({ control: form.control, name: "revisionId" })
-  const revisions = useRecords("drawingRevision")
-  const options = useProjectRecords("drawing", projectId).flatMap((drawing) => {
-    const revision = revisions.find(({ id }) => id === drawing.currentRevisionId)
+  const options = useDrawings(projectId).flatMap(({ drawing, current: revision }) => {
     if (!revision) return []
     const title = formatRevisionTitle(drawing.title, revision.label)
     return { value: revision.id, title, subtitle: drawing.sheetNumber ?? undefined }
