@@ -17,7 +17,7 @@ export function ActivityBanner(): ReactNode {
       message={
         unreadEntries.length === 1
           ? `“${latest.title}” was ${latest.status}.`
-          : `${unreadEntries.length} new updates on your approval requests.`
+          : `${unreadEntries.length} new updates on approvals.`
       }
       onPress={() => navigation.navigate("Home", { screen: "Activity" })}
     />
