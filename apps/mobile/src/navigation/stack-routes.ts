@@ -1,10 +1,14 @@
 import { approvalRoutes } from "@/features/approvals/routes"
+import { cameraRoutes } from "@/features/camera/routes"
 import { drawingRoutes } from "@/features/drawings/routes"
 import { feeRoutes } from "@/features/fees/routes"
 import { photoRoutes } from "@/features/photos/routes"
 import { projectRoutes } from "@/features/projects/routes"
+import { reportRoutes } from "@/features/reports/routes"
+import { searchRoutes } from "@/features/search/routes"
 import { settingsRoutes } from "@/features/settings/routes"
 import { shareLinkRoutes } from "@/features/share-link/routes"
+import { sheetViewerRoutes } from "@/features/sheet-viewer/routes"
 import { snagRoutes } from "@/features/snags/routes"
 import { uploadRoutes } from "@/features/uploads/routes"
 import { visitRoutes } from "@/features/visits/routes"
@@ -19,6 +23,10 @@ export const STACK_ROUTES: RouteDefinition[] = [
   ...photoRoutes,
   ...projectRoutes,
   ...shareLinkRoutes,
+  ...cameraRoutes,
+  ...sheetViewerRoutes,
+  ...reportRoutes,
+  ...searchRoutes,
   ...uploadRoutes,
   ...visitRoutes,
 ]

@@ -1,0 +1,3 @@
+import type { RouteDefinition } from "@/lib/routes"
+
+export const sheetViewerRoutes: RouteDefinition[] = []
