@@ -1,0 +1,61 @@
+"""Images of a revision's pages, rendered on first use and cached in the media's directory."""
+
+from pathlib import Path
+
+import aiofiles.os
+from anyio import to_thread
+
+from corbel.errors import InvalidInputError, NotFoundError, UnavailableError
+from corbel.media.images import decode_image
+from corbel.media.models import Media
+from corbel.media.pdfs import PDF_MIME, render_pdf_page
+from corbel.media.service import PROCESSING_LIMITER
+from corbel.media.storage import MediaStorage, flush_directory
+from corbel.subprocesses import SubprocessError, SubprocessTimeoutError
+
+PAGE_LONG_EDGE = 4096
+PAGE_MIME = "image/webp"
+
+
+async def get_page_image_path(storage: MediaStorage, media: Media, page_number: int) -> Path:
+    """Return the path of a WebP of the page as a reader sees it, cropped and rotated.
+
+    `page_number` counts from 1. A render takes seconds, so hold no database connection.
+    Raises NotFoundError for a missing page or file, InvalidInputError for a page that cannot be
+    rendered, and UnavailableError after a timeout.
+    """
+    if not 1 <= page_number <= media.page_count:
+        raise NotFoundError("not_found", f"media_id={media.id} has no page_number={page_number}")
+    path = storage.get_directory(media) / f"page-{page_number}.webp"
+    if await aiofiles.os.path.exists(path):
+        return path
+    async with storage.create_staging_directory() as directory:
+        try:
+            await render_page(
+                storage.get_path(media), media.mime, page_number, directory / path.name
+            )
+            await to_thread.run_sync(flush_directory, directory)
+            await to_thread.run_sync(storage.add_files, directory, media)
+        except FileNotFoundError as error:
+            raise NotFoundError("not_found", f"media_id={media.id} has been deleted") from error
+    return path
+
+
+async def render_page(source_path: Path, mime: str, page_number: int, output_path: Path) -> None:
+    if mime != PDF_MIME:
+        await to_thread.run_sync(resize_image, source_path, output_path, limiter=PROCESSING_LIMITER)
+        return
+    try:
+        max_widths = {output_path: PAGE_LONG_EDGE}
+        await render_pdf_page(source_path, page_number - 1, PAGE_LONG_EDGE, max_widths)
+    except SubprocessTimeoutError as error:
+        detail = f"rendering page_number={page_number} exceeded its timeout"
+        raise UnavailableError("render_timeout", detail) from error
+    except SubprocessError as error:
+        detail = f"PDFium cannot render page_number={page_number}"
+        raise InvalidInputError("page_not_renderable", detail) from error
+
+
+def resize_image(source_path: Path, output_path: Path) -> None:
+    with source_path.open("rb") as source:
+        decode_image(source, PAGE_LONG_EDGE).save(output_path, "WEBP", quality=80, method=2)
