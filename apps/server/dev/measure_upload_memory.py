@@ -1,14 +1,17 @@
 """Prints how much a 150 MB drawing upload raises a production worker's resident memory."""
 
+import math
 import os
 import re
 import time
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor, wait
+from io import BytesIO
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import psutil
+from PIL import Image
 
 from corbel.schemas import MEGABYTE
 from dev.api_client import ApiClient, Json
@@ -29,6 +32,13 @@ def build_large_pdf() -> bytes:
     return sheet + header + os.urandom(FILE_BYTE_COUNT) + trailer
 
 
+def build_large_png() -> bytes:
+    edge = math.isqrt(FILE_BYTE_COUNT // 3)
+    output = BytesIO()
+    Image.new("RGB", (edge, edge), "white").save(output, "PNG", compress_level=0)
+    return output.getvalue()
+
+
 def print_memory_increase(name: str, worker: psutil.Process, action: Callable[[], object]) -> None:
     baseline = peak = worker.memory_info().rss
     with ThreadPoolExecutor(1) as executor:
@@ -41,7 +51,7 @@ def print_memory_increase(name: str, worker: psutil.Process, action: Callable[[]
 
 def upload_and_await_preview(client: ApiClient, drawing: Json, content: bytes) -> None:
     create_revision(client, drawing, content)
-    while not client.list_records("drawingRevision")[0]["hasPreview"]:
+    while not all(revision["hasPreview"] for revision in client.list_records("drawingRevision")):
         time.sleep(0.5)
 
 
@@ -49,12 +59,11 @@ def measure_transfers(client: ApiClient, worker: psutil.Process) -> None:
     client.create_studio()
     project = client.create_project()
     drawing = create_drawing(client, project)
-    content = build_large_pdf()
+    pdf, png = build_large_pdf(), build_large_png()
     archive_path = f"/c/{project['shareToken']}/drawings.zip"
-    print_memory_increase(
-        "Upload", worker, lambda: upload_and_await_preview(client, drawing, content)
-    )
+    print_memory_increase("PDF", worker, lambda: upload_and_await_preview(client, drawing, pdf))
     print_memory_increase("ZIP", worker, lambda: client.get(archive_path).raise_for_status())
+    print_memory_increase("PNG", worker, lambda: upload_and_await_preview(client, drawing, png))
 
 
 def run_measurement(directory: Path) -> None:

@@ -15,7 +15,9 @@ from tests.drawings.factories import (
 from tests.factories import decode_response_image, encode_image
 from tests.utilities import get_error, wait_until
 
+LARGE_PNG = encode_image(Image.new("RGB", (1000, 700)), "PNG", compress_level=0)
 REFUSED_FILES = {
+    "truncated large image": (LARGE_PNG[:-500_000], "damaged_file"),
     "password": (build_encrypted_pdf(), "password_protected"),
     "truncated": (REVISION_A[: len(REVISION_A) // 2], "damaged_file"),
     "truncated update": (REVISION_A + b"\n99 0 obj\n<</Length", "damaged_file"),
@@ -92,3 +94,9 @@ def test_image_keeps_its_resolution_and_loses_its_gps_tags(owner, project, image
     image = decode_response_image(owner.get(issue_drawing(owner, project, content)["fileUrl"]))
 
     assert (image.format, image.size, dict(image.getexif())) == (image_format, (5000, 300), {})
+
+
+def test_large_image_keeps_its_resolution(owner, project):
+    revision = issue_drawing(owner, project, LARGE_PNG)
+
+    assert decode_response_image(owner.get(revision["fileUrl"])).size == (1000, 700)

@@ -53,6 +53,7 @@ test("every sheet of a 40-sheet set reaches the server", async () => {
   )
 
   await issueDocuments(context, ...documents)
+  await waitUntilIdle(context.workspace)
   await waitUntilSynced(context.workspace)
 
   expect(await listServerLabels(context.owner)).toEqual(Array(40).fill("A"))

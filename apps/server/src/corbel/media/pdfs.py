@@ -29,7 +29,7 @@ def validate_pdf(path: Path) -> int:
     try:
         output = run_module_blocking(WORKER_MODULE, "inspect", path, timeout=INSPECTION_TIMEOUT)
     except SubprocessTimeoutError as error:
-        raise UnavailableError("inspection_timeout", str(error)) from error
+        raise UnavailableError("processing_failed", str(error)) from error
     except SubprocessError as error:
         raise InvalidInputError("damaged_file", "PDF is corrupt: PDFium cannot open it") from error
 
