@@ -83,7 +83,7 @@ export function filterDrawings(summaries: DrawingSummary[], query: string): Draw
 /** "3 drawings · 2 GFC". */
 export function formatDrawingCounts(summaries: DrawingSummary[]): string {
   const gfcCount = summaries.filter(({ current }) => current?.isGFC).length
-  return formatCount(summaries.length, "drawing") + (gfcCount > 0 ? ` · ${gfcCount} GFC` : "")
+  return formatCount(summaries.length, "drawing") + (gfcCount > 0 ? ` · ${gfcCount}\u00a0GFC` : "")
 }
 
 export function listApprovalStatuses(

@@ -1,8 +1,11 @@
 """The drawings that a project's client may see: those with a current revision."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
+from babel.dates import format_date
 from natsort import natsorted
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -14,6 +17,7 @@ from corbel.drawings.naming import (
     format_revision_label,
     split_identity_key,
 )
+from corbel.formatting import LOCALE
 from corbel.media.models import Media
 from corbel.projects.models import Project
 
@@ -37,6 +41,13 @@ class CurrentDrawing:
     @property
     def file_name(self) -> str:
         return build_revision_file_name(self.drawing, self.revision)
+
+    def format_issue_date(self, time_zone: str) -> str:
+        """Return "6 Jan", or "6 Jan 2026" in another year."""
+        zone = ZoneInfo(time_zone)
+        issue_date = self.revision.uploaded_at.astimezone(zone).date()
+        pattern = "d MMM" if issue_date.year == datetime.now(zone).year else "d MMM y"
+        return format_date(issue_date, pattern, locale=LOCALE)
 
 
 @dataclass(frozen=True)

@@ -24,7 +24,7 @@
           {% if item.revision.is_gfc %}
           <abbr class="badge badge-solid" title="Good for construction">GFC</abbr>
           {% endif %}
-          <span><bdi>{{ item.revision_label }}</bdi> · <time datetime="{{ item.revision.uploaded_at.isoformat(timespec="seconds") }}">{{ item.revision.uploaded_at | format_local_date(link.studio.time_zone) }}</time></span>
+          <span><bdi>{{ item.revision_label }}</bdi> · <time datetime="{{ item.revision.uploaded_at.isoformat(timespec="seconds") }}">{{ item.format_issue_date(link.studio.time_zone) }}</time></span>
         </p>
       </div>
     </a>
