@@ -1,3 +1,24 @@
+/** Letters that Unicode does not decompose, and the punctuation that phone keyboards substitute. */
+const ASCII_EQUIVALENTS: Record<string, string> = {
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+  "–": "-",
+}
+const EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).join("")}]`, "g")
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`
 }
@@ -8,6 +29,7 @@ export function foldText(text: string): string {
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase()
+    .replace(EQUIVALENT_PATTERN, (character) => ASCII_EQUIVALENTS[character] ?? character)
 }
 
 /** Orders by code unit, which is chronological for ISO dates and faster than `localeCompare`. */

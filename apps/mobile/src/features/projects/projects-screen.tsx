@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
+import Search from "lucide-react-native/icons/search"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 
@@ -55,6 +56,9 @@ export function ProjectsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader leading="menu" title="Projects" subtitle={studio?.name}>
+        {projects.length > 0 && (
+          <IconButton glyph={Search} label="Search" onPress={() => navigation.navigate("Search")} />
+        )}
         <IconButton glyph={Plus} label="Add project" onPress={openForm} />
       </ScreenHeader>
       <ScreenList

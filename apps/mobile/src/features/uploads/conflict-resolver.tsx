@@ -6,6 +6,7 @@ import { decodeAmount, formatAmount } from "@/features/fees/amounts"
 import { useRecord, useStudio } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatShortDate } from "@/lib/dates"
+import { capitalizeText } from "@/lib/text"
 
 import { FailureActions, type Remedy, type ResolverProps } from "./failure-actions"
 
@@ -18,7 +19,7 @@ const FIELD_LABELS: Record<string, string> = {
 /** Turns an identifier such as `siteAddress` or `projectId` into "Site address" or "Project". */
 function formatIdentifier(identifier: string): string {
   const words = identifier.replace(/Id$/, "").replace(/[A-Z]/g, " $&").toLowerCase()
-  return words.charAt(0).toUpperCase() + words.slice(1)
+  return capitalizeText(words)
 }
 
 /** Shows both versions of each field that a teammate also changed. */
