@@ -14,6 +14,9 @@ import { FileResolver } from "./file-resolver"
 const RESOLVERS: Record<string, ComponentType<ResolverProps>> = {
   ...DRAWING_RESOLVERS,
   ...PLAN_RESOLVERS,
+  already_decided: ({ operation, failure }) => (
+    <FailureActions operation={operation} message={failure.message} remedies={[]} />
+  ),
   edit_conflict: ConflictResolver,
   record_deleted: DeletedRecordResolver,
   too_many_photos: ExcessPhotosResolver,

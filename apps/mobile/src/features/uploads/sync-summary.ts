@@ -37,5 +37,5 @@ export function summarizeSync(operations: Operation[], isOffline: boolean): Sync
 function summarizeClientNotices(operations: Operation[]): string | undefined {
   const notices = operations.flatMap(({ clientNotice }) => clientNotice ?? [])
   if (notices.length <= 1) return notices[0]
-  return `The client still sees ${notices.length} things you hid, moved or removed until this syncs.`
+  return `The client still sees ${notices.length} things you hid, moved, withdrew or removed until this syncs.`
 }
