@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from "react"
 
 import { DRAWING_RESOLVERS } from "@/features/drawings/failure-resolvers"
+import { RevisionFileResolver } from "@/features/drawings/revision-file-resolver"
 import { PLAN_RESOLVERS } from "@/features/plans/failure-resolvers"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 
@@ -24,7 +25,9 @@ const RESOLVERS: Record<string, ComponentType<ResolverProps>> = {
 
 export function FailureResolver({ operation, failure }: ResolverProps): ReactNode {
   const { recovery } = useWorkspace()
-  const Resolver = failure.mediaId ? FileResolver : RESOLVERS[failure.code]
+  const MediaResolver =
+    operation.recordType === "drawingRevision" ? RevisionFileResolver : FileResolver
+  const Resolver = failure.mediaId ? MediaResolver : RESOLVERS[failure.code]
   if (Resolver) return <Resolver operation={operation} failure={failure} />
   const retry = { label: "Retry", apply: () => recovery.retryOperation(operation.id) }
   return <FailureActions operation={operation} message={failure.message} remedies={[retry]} />
