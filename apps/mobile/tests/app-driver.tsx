@@ -35,6 +35,17 @@ export async function pressControl(name, role = "button") {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }))
 }
 
+/** Returns how many presses `runSteps` makes. */
+export async function countPresses(runSteps) {
+  const pressSpy = jest.spyOn(fireEvent, "press")
+  try {
+    await runSteps()
+    return pressSpy.mock.calls.length
+  } finally {
+    pressSpy.mockRestore()
+  }
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text)
 }

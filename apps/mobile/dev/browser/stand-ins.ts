@@ -2,6 +2,7 @@ import { deviceNetwork, type Network } from "@/services/network"
 import { devicePhotoPicker } from "@/services/photo-picker"
 import type { Services } from "@/services/services"
 
+import { browserCamera } from "./camera"
 import { browserDatePicker } from "./date-picker"
 import { createBrowserFileStore } from "./file-store"
 
@@ -22,6 +23,7 @@ export async function createBrowserStandIns(): Promise<Partial<Services>> {
   const apiUrl = new URLSearchParams(window.location.search).get("api")
   return {
     ...(apiUrl && { apiUrl }),
+    camera: browserCamera,
     datePicker: browserDatePicker,
     fileStore: await createBrowserFileStore(),
     imageCache: { storeImage: async () => {}, clearImages: async () => {} },

@@ -1,3 +1,4 @@
+import { deviceCamera } from "./camera"
 import { systemClock } from "./clock"
 import { deviceDatePicker } from "./date-picker"
 import { deviceDocumentPicker } from "./document-picker"
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     billing: null,
+    camera: deviceCamera,
     clock: systemClock,
     datePicker: deviceDatePicker,
     documentPicker: deviceDocumentPicker,

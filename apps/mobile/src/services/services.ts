@@ -1,4 +1,5 @@
 import type { Billing } from "./billing"
+import type { Camera } from "./camera"
 import type { Clock } from "./clock"
 import type { DatePicker } from "./date-picker"
 import type { DocumentPicker } from "./document-picker"
@@ -21,6 +22,7 @@ export interface Services {
   apiUrl: string
   /** Null in a build without a store adapter. */
   billing: Billing | null
+  camera: Camera
   clock: Clock
   datePicker: DatePicker
   documentPicker: DocumentPicker

@@ -9,6 +9,15 @@ import type { Fields, LocalFile } from "./operation"
 
 const KEY_PREFIX = "drafts/"
 
+export interface DraftFile extends LocalFile {
+  /** True for a camera original until background compression has replaced it. */
+  isUncompressed?: boolean
+  /** A gallery photo's EXIF date, as `YYYY-MM-DD`. */
+  captureDate?: string
+  /** The saved photo of which this is a marked-up copy. */
+  replacedPhotoId?: string
+}
+
 /** An unsaved form that survives the app being killed. Nothing in it is uploaded. */
 export interface Draft {
   /** Identifies the form, as in `quick-visit`. */
@@ -18,7 +27,7 @@ export interface Draft {
   values: Fields
   /** The form's values when the draft was started. */
   originalValues?: Fields
-  files: LocalFile[]
+  files: DraftFile[]
   /** Set while a photo picker is open, because Android can kill the app meanwhile. */
   pendingPick?: { ownerType: OwnerType; maxCount: number }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import fs from "node:fs"
+import path from "node:path"
 
 import { getSandbox } from "@testing/sandbox"
 import { PHOTO_PATH } from "@testing/studio-client"
@@ -11,8 +12,12 @@ import { Workspace } from "@/sync/workspace"
 import { addCleanup } from "../cleanup"
 import { ManualClock } from "./manual-clock"
 import { MemoryStorage } from "./memory-storage"
+import { createTestCamera } from "./test-camera"
 import { TestFileStore } from "./test-file-store"
 import { TestNetwork } from "./test-network"
+
+/** The test photo with a red arrow through its centre. Jest cannot rasterise a view. */
+export const MARKED_PHOTO_PATH = path.join(__dirname, "marked-photo.jpg")
 
 const MIN_IMAGE_BYTE_COUNT = 100
 
@@ -30,8 +35,12 @@ export class TestPhone {
   processId = 0
 
   billing = null
+  camera = createTestCamera(async () => this.createPhotos(1)[0].uri)
   documentPicker = { pickDocuments: jest.fn(async () => []) }
-  viewCapture = { captureView: jest.fn(async () => this.createPhotos(1)[0].uri) }
+  viewCapture = {
+    captureView: jest.fn(async () => this.createPhotos(1)[0].uri),
+    captureLargeView: jest.fn(() => this.copyImage(MARKED_PHOTO_PATH)),
+  }
   haptics = { confirmSave: jest.fn() }
   imageCache = { storeImage: jest.fn(async () => {}), clearImages: jest.fn(async () => {}) }
   launcher = { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) }
@@ -49,7 +58,8 @@ export class TestPhone {
     recoverPhotos: jest.fn(async () => []),
   }
   imageCompressor = {
-    compressPhoto: (uri) => this.copyImage(uri),
+    compressPhoto: jest.fn((uri) => this.copyImage(uri)),
+    compressToSize: jest.fn((uri) => this.copyImage(uri)),
     compressLogo: (uri) => this.copyImage(uri),
   }
   tokenStore = {
@@ -119,6 +129,11 @@ export class TestPhone {
 
   listUploadFiles() {
     return this.fileStore.listFiles(`uploads/${this.membership.memberId}`)
+  }
+
+  async readUploadFiles() {
+    const filePaths = await this.listUploadFiles()
+    return filePaths.map((filePath) => fs.readFileSync(this.fileStore.getUri(filePath)))
   }
 
   async copyImage(uri) {

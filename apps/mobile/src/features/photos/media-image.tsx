@@ -18,6 +18,8 @@ interface Props extends Pick<
   mediaId: string
   /** The variant to download. Without it, the full-size image is shown. */
   width?: VariantWidth
+  /** Prevents the fallback to a cached variant. */
+  isFullSizeRequired?: boolean
   label?: string
   className?: string
   /** Called when no source of the image can be loaded. */
@@ -25,28 +27,34 @@ interface Props extends Pick<
 }
 
 /** Returns the sources to try, in order. */
-function useImageSources(mediaId: string, width: VariantWidth | undefined): ImageSource[] {
+function useImageSources(
+  mediaId: string,
+  width: VariantWidth | undefined,
+  isFullSizeRequired: boolean,
+): ImageSource[] {
   const { fileStore } = useServices()
   const { api, files } = useWorkspace()
   const localPath = useStore(files.store, (state) => state.filesByMediaId.get(mediaId)?.path)
   return useMemo(() => {
     if (localPath) return [{ uri: fileStore.getUri(localPath) }]
+    if (isFullSizeRequired) return [api.getImageSource(mediaId, undefined)]
     // Without a connection, the image cache may still hold another size.
     const widths = new Set<VariantWidth | undefined>([width, undefined, 1280, 800, 400])
     return [...widths].map((variantWidth) => api.getImageSource(mediaId, variantWidth))
-  }, [api, fileStore, localPath, mediaId, width])
+  }, [api, fileStore, isFullSizeRequired, localPath, mediaId, width])
 }
 
 /** Shows media from its local file until it has synced, and from the server afterwards. */
 export function MediaImage({
   mediaId,
   width,
+  isFullSizeRequired = false,
   label,
   className,
   onUnavailable,
   ...props
 }: Props): ReactNode {
-  const sources = useImageSources(mediaId, width)
+  const sources = useImageSources(mediaId, width, isFullSizeRequired)
   const isOffline = useStore(
     useWorkspace().engine.statusStore,
     ({ connection }) => connection === "offline",

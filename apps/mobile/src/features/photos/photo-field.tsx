@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import Camera from "lucide-react-native/icons/camera"
 import Images from "lucide-react-native/icons/images"
-import X from "lucide-react-native/icons/x"
 import type { ReactNode } from "react"
 import { ActivityIndicator, View } from "react-native"
 
@@ -12,8 +11,8 @@ import { Touchable } from "@/components/ui/touchable"
 import { useColors } from "@/theme/theme"
 
 import { CameraDeniedBanner } from "./camera-denied-banner"
-import { MediaImage } from "./media-image"
 import { PhotoGrid } from "./photo-grid"
+import { PhotoTile } from "./photo-tile"
 import type { PhotoFieldState } from "./use-photo-field"
 
 interface Props {
@@ -43,24 +42,14 @@ export function PhotoField({ field, label = "Photos", error }: Props): ReactNode
         <SourceTile label="Camera" glyph={Camera} onPress={() => field.addPhotos("camera")} />
         <SourceTile label="Gallery" glyph={Images} onPress={() => field.addPhotos("gallery")} />
         {photoIds.map((photoId, index) => (
-          <View key={photoId} className="flex-1">
-            <Touchable
-              aria-label={`Photo ${index + 1}`}
-              className="flex-1"
-              onPress={() => navigation.navigate("PhotoViewer", { photoIds, index })}
-            >
-              <MediaImage mediaId={photoId} width={400} className="flex-1" />
-            </Touchable>
-            <Touchable
-              aria-label={`Remove photo ${index + 1}`}
-              className="absolute right-0 top-0 h-12 w-12 items-end p-1.5"
-              onPress={() => field.removePhoto(photoId)}
-            >
-              <View className="h-6 w-6 items-center justify-center rounded-full bg-black/70">
-                <Icon glyph={X} size={14} color="on-photo" />
-              </View>
-            </Touchable>
-          </View>
+          <PhotoTile
+            key={photoId}
+            photoId={photoId}
+            index={index}
+            onOpen={() => navigation.navigate("PhotoViewer", { photoIds, index })}
+            onMarkUp={() => field.markUpPhoto(photoId)}
+            onRemove={() => field.removePhoto(photoId)}
+          />
         ))}
         {field.isAdding && (
           <View className="flex-1 justify-center">

@@ -91,3 +91,14 @@ test("a logo is encoded as PNG, which keeps its transparency", async () => {
 
   expect(usage.saves).toMatchObject([{ format: "png" }])
 })
+
+test.each([
+  [{ width: 1536, height: 2048 }, []],
+  [{ width: 1536, height: 2049 }, [{ width: 1536, height: 2048 }]],
+])("a capture of %j is brought to 1536 × 2048 with %j", async (size, expectedResizes) => {
+  const usage = mockManipulator(size)
+
+  await createDeviceImageCompressor().compressToSize("capture", { width: 1536, height: 2048 })
+
+  expect(usage.resizes).toEqual(expectedResizes)
+})

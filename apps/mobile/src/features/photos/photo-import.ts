@@ -42,7 +42,9 @@ export async function importPhotos(
     const file = await files.importFile(compressedUri, ownerType, "jpg")
     const draft = drafts.findDraft(draftName)
     if (!draft || draft.id !== draftId) return files.removeFiles([file.path])
-    await drafts.updateDraft(draftName, { files: [...draft.files, file] })
+    await drafts.updateDraft(draftName, {
+      files: [...draft.files, { ...file, captureDate: photo.captureDate }],
+    })
     addedCount += 1
   }
   if (problems.length > 0) throw new UserFacingError(problems.join("\n"))

@@ -1,22 +1,15 @@
+import { useNavigation } from "@react-navigation/native"
+import { useEffect, useEffectEvent } from "react"
 import { useStore } from "zustand"
 
-import type { OwnerType } from "@/api/types"
 import { useWorkspace } from "@/features/workspace/workspace-context"
-import { UserFacingError } from "@/lib/errors"
-import { useAction } from "@/lib/use-action"
-import type { PickedPhoto } from "@/services/photo-picker"
-import { useServices } from "@/services/services-context"
-import { ignoreStorageError } from "@/sync/member-storage"
 
-import { importPhotos } from "./photo-import"
+import { type PhotoOwner, removeDraftPhoto } from "./draft-photos"
+import { useBackgroundCompression } from "./use-background-compression"
 import { useCameraAccess } from "./use-camera-access"
+import { type PhotoSource, usePhotoPicker } from "./use-photo-picker"
 
-export type PhotoSource = "camera" | "gallery"
-
-interface Options {
-  /** The draft that holds the new photos. */
-  draftName: string
-  ownerType: OwnerType
+interface Options extends PhotoOwner {
   maxPhotoCount: number
   /** When editing: the record's photos that the user has not removed. */
   savedPhotoIds?: string[]
@@ -26,10 +19,14 @@ interface Options {
 export interface PhotoFieldState {
   photoIds: string[]
   maxPhotoCount: number
+  /** The date on which every photo was taken, if the gallery reported the same one for all. */
+  captureDate: string | null
+  /** A form must not save while this is true. */
   isAdding: boolean
   isCameraDenied: boolean
   errorMessage: string | null
   addPhotos: (source: PhotoSource) => void
+  markUpPhoto: (photoId: string) => void
   removePhoto: (photoId: string) => void
 }
 
@@ -40,54 +37,41 @@ export function usePhotoField({
   savedPhotoIds = [],
   onRemoveSavedPhoto,
 }: Options): PhotoFieldState {
-  const { photoPicker, imageCompressor } = useServices()
+  const navigation = useNavigation()
   const workspace = useWorkspace()
-  const { drafts } = workspace
   const camera = useCameraAccess()
-  const files = useStore(drafts.store, (state) => state.drafts[draftName]?.files) ?? []
+  const files = useStore(workspace.drafts.store, (state) => state.drafts[draftName]?.files) ?? []
   const photoIds = [...new Set([...savedPhotoIds, ...files.map(({ mediaId }) => mediaId)])]
-  const maxCount = maxPhotoCount - photoIds.length
-
-  async function pickPhotos(source: PhotoSource): Promise<PickedPhoto[]> {
-    await drafts.updateDraft(draftName, { pendingPick: { ownerType, maxCount } })
-    try {
-      return await (source === "camera"
-        ? photoPicker.takePhoto()
-        : photoPicker.pickPhotos(maxCount))
-    } catch (cause) {
-      throw new UserFacingError(`The ${source} didn't return a readable photo. Try again.`, {
-        cause,
-      })
-    } finally {
-      await drafts.updateDraft(draftName, { pendingPick: undefined }).catch(ignoreStorageError)
-    }
-  }
-
-  const add = useAction(async (source: PhotoSource) => {
-    if (maxCount <= 0) {
-      throw new UserFacingError(`The limit is ${maxPhotoCount} photos. Remove one to add another.`)
-    }
-    if (source === "camera" && !(await camera.requestAccess())) return
-    const photos = await pickPhotos(source)
-    await importPhotos(workspace, imageCompressor, { draftName, ownerType, maxCount }, photos)
-  })
+  const destination = { draftName, ownerType, maxPhotoCount, savedPhotoCount: savedPhotoIds.length }
+  const picker = usePhotoPicker(destination)
+  const isCompressing = useBackgroundCompression(draftName, files)
+  const captureDate = files[0]?.captureDate ?? null
+  const sameDateCount = files.filter((file) => file.captureDate === captureDate).length
 
   function removePhoto(photoId: string): void {
-    if (!add.isPending) add.clearError()
-    if (savedPhotoIds.includes(photoId)) return onRemoveSavedPhoto?.(photoId)
-    const remainingFiles = drafts
-      .getDraft(draftName)
-      .files.filter(({ mediaId }) => mediaId !== photoId)
-    void drafts.updateDraft(draftName, { files: remainingFiles }).catch(ignoreStorageError)
+    if (!picker.isPending) picker.clearError()
+    if (savedPhotoIds.includes(photoId)) onRemoveSavedPhoto?.(photoId)
+    else removeDraftPhoto(workspace, draftName, photoId)
   }
+
+  const replacedPhotoId = savedPhotoIds.find((photoId) =>
+    files.some((file) => file.replacedPhotoId === photoId),
+  )
+  const removeReplacedPhoto = useEffectEvent(removePhoto)
+  useEffect(() => {
+    if (replacedPhotoId) removeReplacedPhoto(replacedPhotoId)
+  }, [replacedPhotoId])
 
   return {
     photoIds,
     maxPhotoCount,
-    isAdding: add.isPending,
+    captureDate: sameDateCount === photoIds.length ? captureDate : null,
+    isAdding: picker.isPending || isCompressing,
     isCameraDenied: camera.isDenied,
-    errorMessage: add.errorMessage,
-    addPhotos: add.run,
+    errorMessage: picker.errorMessage,
+    addPhotos: (source) =>
+      source === "camera" ? navigation.navigate("Camera", destination) : picker.run(source),
+    markUpPhoto: (photoId) => navigation.navigate("Markup", { draftName, ownerType, photoId }),
     removePhoto,
   }
 }

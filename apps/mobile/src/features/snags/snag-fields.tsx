@@ -38,13 +38,17 @@ export function SnagFields({ form, suggestions }: SuggestedFieldProps): ReactNod
   )
 }
 
-export function DescriptionField({ form }: FieldProps): ReactNode {
+export function DescriptionField({
+  form,
+  autoFocus,
+}: FieldProps & { autoFocus?: boolean }): ReactNode {
   return (
     <FormTextField
       control={form.control}
       name="description"
       label="Description"
       placeholder="What needs fixing?"
+      autoFocus={autoFocus}
       multiline
       className="min-h-[72px]"
     />

@@ -1,3 +1,4 @@
+import Pencil from "lucide-react-native/icons/pencil"
 import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useState } from "react"
 import { ScrollView } from "react-native"
@@ -6,6 +7,7 @@ import { FormBody } from "@/components/form/form-body"
 import { LeaveDialog } from "@/components/form/leave-guard"
 import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
+import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { ListRow } from "@/components/ui/list-row"
@@ -65,7 +67,7 @@ function QuickVisitForm({
   filing: Filing
   openProjectId?: string
 }): ReactNode {
-  const { form, photos, project, guard, save, discardDraft } = useQuickVisit(filing)
+  const { form, photos, project, hasUnsavedSnag, guard, save, discardDraft } = useQuickVisit(filing)
   // A misfiled visit would show one client another's home, so the user settles a mismatch first.
   const isMismatch = openProjectId !== undefined && openProjectId !== project?.id
   const [sheet, setSheet] = useState<"mismatch" | "all" | null>(isMismatch ? "mismatch" : null)
@@ -90,6 +92,14 @@ function QuickVisitForm({
           className="rounded-xl border-b-0 bg-muted pl-2.5 pr-4"
           onPress={() => setSheet("all")}
         />
+        {hasUnsavedSnag && (
+          <Banner
+            tone="warning"
+            glyph={Pencil}
+            message="Finish the snag you photographed"
+            onPress={() => photos.addPhotos("camera")}
+          />
+        )}
         <VisitFields control={form.control} photos={photos} />
       </FormBody>
       {sheet !== null && (

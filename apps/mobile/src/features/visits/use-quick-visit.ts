@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
+import { useEffect } from "react"
 import { type UseFormReturn, useWatch } from "react-hook-form"
 
 import { type LeaveGuard, useLeaveGuard } from "@/components/form/leave-guard"
+import { useUnsavedSnagProjectId } from "@/features/camera/camera-snag"
 import { type PhotoFieldState, usePhotoField } from "@/features/photos/use-photo-field"
 import { buildShowProjectAction } from "@/features/projects/project-navigation"
 import { type ProjectSummary, useProjectSummaries } from "@/features/projects/project-summaries"
@@ -28,6 +30,8 @@ interface QuickVisit {
   photos: PhotoFieldState
   /** Undefined if the chosen project has been deleted. */
   project: ProjectSummary | undefined
+  /** True if the app was killed while the camera's snag sheet was open. */
+  hasUnsavedSnag: boolean
   guard: LeaveGuard
   save: Action
   discardDraft: () => Promise<void>
@@ -38,11 +42,12 @@ export function useQuickVisit(filing: Filing): QuickVisit {
   const { haptics } = useServices()
   const workspace = useWorkspace()
   const { drafts } = workspace
+  const snagProjectId = useUnsavedSnagProjectId()
   const { form, hasContent } = useDraftForm({
     draftName: QUICK_VISIT_DRAFT,
     schema: visitFormSchema,
     initialValues: {
-      projectId: filing.projectId,
+      projectId: snagProjectId ?? filing.projectId,
       note: "",
       date: getToday(),
       visibleToClient: true,
@@ -58,6 +63,18 @@ export function useQuickVisit(filing: Filing): QuickVisit {
   const projectId = useWatch({ control: form.control, name: "projectId" })
   const project = useProjectSummaries().find(({ id }) => id === projectId)
   const guard = useLeaveGuard(hasContent || photos.isAdding)
+  const { getValues, setValue } = form
+
+  // The camera's project pill writes to the draft.
+  useEffect(
+    () =>
+      drafts.store.subscribe((state) => {
+        const draftProjectId = state.drafts[QUICK_VISIT_DRAFT]?.values.projectId
+        if (typeof draftProjectId === "string" && draftProjectId !== getValues("projectId"))
+          setValue("projectId", draftProjectId)
+      }),
+    [drafts, getValues, setValue],
+  )
 
   async function saveAndLeave(values: VisitFormValues): Promise<void> {
     if (!project) throw new UserFacingError("That project was deleted. Choose another one.")
@@ -73,6 +90,7 @@ export function useQuickVisit(filing: Filing): QuickVisit {
     form,
     photos,
     project,
+    hasUnsavedSnag: snagProjectId !== undefined,
     guard,
     save: useAction(() => form.handleSubmit(saveAndLeave)()),
     discardDraft: () => drafts.removeDraft(QUICK_VISIT_DRAFT),

@@ -10,6 +10,7 @@ import { PhotoField } from "@/features/photos/photo-field"
 import type { PhotoFieldState } from "@/features/photos/use-photo-field"
 import { getToday } from "@/lib/dates"
 
+import { CaptureDateBanner } from "./capture-date-banner"
 import type { VisitFormValues } from "./visit-rules"
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function VisitFields({ control, photos }: Props): ReactNode {
   return (
     <>
+      <CaptureDateBanner control={control} captureDate={photos.captureDate} />
       <PhotoField field={photos} />
       <FormTextField
         control={control}
