@@ -73,6 +73,14 @@ export async function addGalleryPhotos(phone, photos) {
   await waitFor(() => expect(screen.queryAllByLabelText("Adding photos").length).toBe(0))
 }
 
+/** Opens the camera with the control `name`, takes one photo and returns to the form. */
+export async function addCameraPhoto(name = "Camera") {
+  await pressControl(name)
+  await pressControl("Take photo")
+  await pressControl("Done")
+  await waitFor(() => expect(screen.queryAllByLabelText("Take photo").length).toBe(0))
+}
+
 export async function signIn(email) {
   await fillField("Email", email)
   await pressControl("Send code")

@@ -92,8 +92,11 @@ export class TestPhone {
     const { processId } = this
     const bindToProcess = (service) =>
       new Proxy(service, {
+        // getUri has no side effect, and a render that was already scheduled can still call it.
         get: (target, name) =>
-          processId === this.processId ? target[name] : () => new Promise(() => {}),
+          processId === this.processId || name === "getUri"
+            ? target[name]
+            : () => new Promise(() => {}),
       })
     return {
       ...this,
