@@ -7,6 +7,7 @@ from corbel.client_page.router import router as client_page_router
 from corbel.data_deletion.router import router as data_deletion_router
 from corbel.drawings.client_router import router as client_drawings_router
 from corbel.drawings.router import router as drawings_router
+from corbel.export.router import router as export_router
 from corbel.feed.router import router as feed_router
 from corbel.fees.client_router import router as client_fees_router
 from corbel.fees.router import router as fees_router
@@ -15,6 +16,7 @@ from corbel.media.router import router as media_router
 from corbel.plans.router import router as plans_router
 from corbel.privacy.client_router import router as client_privacy_router
 from corbel.projects.router import router as projects_router
+from corbel.reports.router import router as reports_router
 from corbel.snags.router import router as snags_router
 from corbel.studios.router import router as studios_router
 from corbel.team.router import router as team_router
@@ -31,6 +33,8 @@ ROUTERS = [
     approvals_router,
     snags_router,
     fees_router,
+    reports_router,
+    export_router,
     team_router,
     plans_router,
     data_deletion_router,
