@@ -1,5 +1,7 @@
 """The export's tables. A column that lists files also adds them to the archive."""
 
+from uuid import UUID
+
 from corbel.approvals.labels import format_linked_drawing
 from corbel.drawings.naming import build_revision_file_name, format_drawing_name
 from corbel.export.archive import ExportArchive
@@ -8,6 +10,7 @@ from corbel.media.archives import ArchiveEntry
 from corbel.media.file_names import sanitize_path_segment
 from corbel.reports.approval_register import get_photo_label
 from corbel.reports.scope import ProjectScope
+from corbel.snags.models import Snag
 
 
 def build_entries(scope: ProjectScope, records: ProjectRecords) -> list[ArchiveEntry]:
@@ -109,6 +112,13 @@ def add_approvals(archive: ExportArchive, records: ProjectRecords) -> None:
     )
 
 
+def describe_pin(snag: Snag, file_names: dict[UUID, str]) -> str | None:
+    if snag.pin_revision_id is None:
+        return None
+    position = f"{snag.pin_x:.1%} across, {snag.pin_y:.1%} down"
+    return f"{file_names[snag.pin_revision_id]}, page {snag.pin_page_number}, {position}"
+
+
 def add_snags(archive: ExportArchive, records: ProjectRecords) -> None:
     get_local_date = archive.scope.get_local_date
     file_names = {item.revision.id: build_revision_file_name(*item) for item in records.revisions}
@@ -126,11 +136,7 @@ def add_snags(archive: ExportArchive, records: ProjectRecords) -> None:
             "Logged by": lambda snag: records.member_names[snag.created_by],
             "Logged": lambda snag: snag.logged_at,
             "Closed": lambda snag: snag.closed_at,
-            "Pinned on": lambda snag: snag.pin_revision_id and file_names[snag.pin_revision_id],
-            "Pin page": lambda snag: snag.pin_revision_id and snag.pin_page_number,
-            "Pin position": lambda snag: (
-                snag.pin_revision_id and f"{snag.pin_x:.1%} across, {snag.pin_y:.1%} down"
-            ),
+            "Pin": lambda snag: describe_pin(snag, file_names),
             "Before photos": lambda snag: archive.add_photos(
                 get_local_date(snag.logged_at), f"Snag {snag.number} before", snag.photo_ids
             ),

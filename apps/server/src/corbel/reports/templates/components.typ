@@ -57,10 +57,10 @@
 // `facts` holds (name, value) pairs, here and below. A pair without a value is omitted.
 #let render-fact-columns(facts) = {
   let present-facts = facts.filter(((_, value)) => has-value(value))
+  let get-width((_, value)) = calc.clamp(value.clusters().len() / 30, 1, 2) * 1fr
   grid(
-    columns: (1fr,) * calc.max(3, present-facts.len()),
+    columns: present-facts.map(get-width),
     column-gutter: 6mm,
-    row-gutter: 7pt,
     ..present-facts.map(((name, value)) => stack(
       spacing: 7pt,
       render-caption(name),
@@ -78,17 +78,17 @@
   },
 )
 
-#let render-figures(facts) = block(
-  width: 100%,
-  above: 7mm,
-  below: 6mm,
-  fill: colors.muted,
-  radius: corner-radius,
-  inset: 5mm,
-  breakable: false,
-  {
-    let longest-length = calc.max(..facts.map(((_, value)) => str(value).len()))
-    let size = if longest-length > 14 { 11pt } else { 17pt }
+#let render-figures(facts) = {
+  let longest-length = calc.max(..facts.map(((_, value)) => str(value).len()))
+  let size = if longest-length > 14 { 11pt } else { 17pt }
+  let panel = block(
+    width: 100%,
+    above: 7mm,
+    below: 6mm,
+    fill: colors.muted,
+    radius: corner-radius,
+    inset: 5mm,
+    breakable: false,
     grid(
       columns: (1fr,) * facts.len(),
       ..facts.map(((name, value)) => stack(
@@ -96,9 +96,10 @@
         render-caption(name),
         text(size: size, weight: 600, str(value)),
       )),
-    )
-  },
-)
+    ),
+  )
+  [#panel<figures>]
+}
 
 #let render-empty-state(message) = block(
   width: 100%,

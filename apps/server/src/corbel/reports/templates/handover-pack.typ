@@ -20,12 +20,6 @@
   drawing.issue_date,
 )
 
-// A section without records shares its page with the previous section.
-#let render-section-heading(title, has-records) = {
-  if has-records { pagebreak(weak: true) }
-  heading(title)
-}
-
 #page({
   render-letterhead()
   block(width: 100%, height: 1fr, above: 8mm, radius: corner-radius, clip: true, {
@@ -34,6 +28,9 @@
   render-title(size: 32pt)
   block(above: 10mm, outline(title: none, depth: 1))
 })
+
+// A section's heading and figures move to the next page together with its first record.
+#show <figures>: block.with(sticky: true, above: 7mm)
 
 = Drawing register
 #if data.drawings == () {
@@ -51,7 +48,7 @@
 = Approvals
 #render-approvals(data.approvals)
 
-#render-section-heading([Snags], data.locations != ())
+= Snags
 #if data.locations == () {
   render-empty-state[No snags have been recorded.]
 } else {
@@ -60,6 +57,6 @@
 }
 
 #if data.fees != none {
-  render-section-heading([Fees], data.fees.milestones != ())
+  heading[Fees]
   render-fees(data.fees)
 }

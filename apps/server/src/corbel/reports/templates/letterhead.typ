@@ -77,7 +77,9 @@
   set par(leading: 0.7em)
   set page(
     paper: "a4",
-    margin: (x: page-margin, top: 21mm, bottom: 22mm),
+    margin: (x: page-margin, top: 23mm, bottom: 22mm),
+    header-ascent: 9mm,
+    footer-descent: 8mm,
     header: render-running-header(),
     footer: render-footer(),
   )

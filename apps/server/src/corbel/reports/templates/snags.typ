@@ -61,9 +61,13 @@
 })
 
 #let render-locations(locations, get-facts: snag => ()) = for (name, snags) in locations {
-  heading(level: 2)[
-    #box(render-inline-text(name)) #h(1.5mm) #render-caption(format-count(snags.len(), "snag"))
-  ]
+  block(above: 9mm, below: 4mm, sticky: true, breakable: false, grid(
+    columns: (1fr, auto),
+    column-gutter: 6mm,
+    align: bottom,
+    heading(level: 2, render-inline-text(name)),
+    render-caption(format-count(snags.len(), "snag")),
+  ))
   for snag in snags { render-snag(snag, facts: get-facts(snag)) }
 }
 

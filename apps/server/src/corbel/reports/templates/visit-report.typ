@@ -3,14 +3,21 @@
 
 #show: apply-template
 
-#let render-day-snags(title, snags) = {
+#let render-day-snags(title, snags) = if snags != () {
   heading(level: 2, title)
-  if snags == () { text(fill: colors.muted-foreground)[None on this day.] }
   for snag in snags { render-snag(snag, facts: (("Location", snag.location),)) }
 }
 
 #render-letterhead()
 #render-title(subtitle: data.date, facts: (("Visited by", data.author),))
+
+#if data.snags != none {
+  render-figures((
+    ("Photos", data.photos.len()),
+    ("Snags opened", data.snags.opened.len()),
+    ("Snags closed", data.snags.closed.len()),
+  ))
+}
 
 #if has-value(data.note) {
   heading(level: 2)[Notes]
