@@ -2,6 +2,7 @@ import { APPROVAL_MESSAGES } from "./approvals"
 import { COMMON_MESSAGES } from "./common"
 import { DRAWING_MESSAGES } from "./drawings"
 import { FEE_MESSAGES } from "./fees"
+import { REPORT_MESSAGES } from "./reports"
 import { SNAG_MESSAGES } from "./snags"
 import { STUDIO_MESSAGES } from "./studio"
 
@@ -11,6 +12,7 @@ const ERROR_MESSAGES = {
   ...APPROVAL_MESSAGES,
   ...DRAWING_MESSAGES,
   ...FEE_MESSAGES,
+  ...REPORT_MESSAGES,
   ...SNAG_MESSAGES,
   ...STUDIO_MESSAGES,
 }

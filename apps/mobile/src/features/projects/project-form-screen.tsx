@@ -14,23 +14,26 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
 import { UpgradeSheet } from "@/features/plans/upgrade-sheet"
+import { buildExport } from "@/features/reports/report-requests"
+import { ReportSheets } from "@/features/reports/report-sheets"
+import { useReportSharing } from "@/features/reports/use-report-sharing"
 import { HandoverSummary } from "@/features/snags/handover-summary"
 import { useRecord } from "@/features/workspace/use-records"
 import type { ScreenProps } from "@/lib/routes"
 
 import { PROJECT_STATUSES } from "./project-rules"
-import { useProjectForm } from "./use-project-form"
+import { isHandingOver, useProjectForm } from "./use-project-form"
 
 export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactNode {
   // Edits are compared with the project as it was when the form opened.
   const [original] = useState(useRecord("project", route.params.projectId))
-  const { form, guard, save, upgradePrompt, deleteAndLeave } = useProjectForm(
+  const { form, guard, save, upgradePrompt, deleteAndLeave, showSnags } = useProjectForm(
     original,
     route.params.isForVisit ?? false,
   )
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
   const status = useWatch({ control: form.control, name: "status" })
-  const isHandingOver = status === "handedOver" && original?.status !== "handedOver"
+  const reports = useReportSharing()
   return (
     <Screen>
       <ScreenHeader leading="close" title={original ? "Edit project" : "New project"} />
@@ -85,7 +88,9 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
             )}
           />
         </View>
-        {original && isHandingOver && <HandoverSummary projectId={original.id} />}
+        {original && isHandingOver(original, status) && (
+          <HandoverSummary projectId={original.id} onShowSnags={() => showSnags(original)} />
+        )}
         {original && (
           <ListRow
             title="Delete project"
@@ -104,14 +109,17 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
           onClose={upgradePrompt.close}
         />
       )}
-      {original && isConfirmingDelete && (
+      <ReportSheets reports={reports} />
+      {original && isConfirmingDelete && !reports.request && (
         <ConfirmDialog
           title={`Delete ${original.name}?`}
           message="Its visits, photos, drawings, approvals, snags and fees are deleted for the whole studio, and the client's link stops working. This can't be undone."
           confirmLabel="Delete"
           onConfirm={() => deleteAndLeave(original)}
           onClose={() => setIsConfirmingDelete(false)}
-        />
+        >
+          <Button label="Export first" onPress={() => reports.shareReport(buildExport(original))} />
+        </ConfirmDialog>
       )}
     </Screen>
   )

@@ -2,8 +2,13 @@ import { useNavigation } from "@react-navigation/native"
 import Link from "lucide-react-native/icons/link"
 import Pencil from "lucide-react-native/icons/pencil"
 import type { ReactNode } from "react"
+import { ScrollView } from "react-native"
 
-import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet"
+import { ListRow } from "@/components/ui/list-row"
+import { Sheet } from "@/components/ui/sheet"
+import { ProjectDocuments } from "@/features/reports/project-documents"
+import { ReportSheets } from "@/features/reports/report-sheets"
+import { useReportSharing } from "@/features/reports/use-report-sharing"
 
 import type { Project } from "./project-rules"
 
@@ -15,18 +20,25 @@ export function ProjectMenu({
   onClose: () => void
 }): ReactNode {
   const navigation = useNavigation()
-  const projectId = project.id
-  const actions: SheetAction[] = [
-    {
-      title: "Edit project",
-      glyph: Pencil,
-      onPress: () => navigation.navigate("ProjectForm", { projectId }),
-    },
-    {
-      title: "Client link",
-      glyph: Link,
-      onPress: () => navigation.navigate("ShareLink", { projectId }),
-    },
-  ]
-  return <ActionSheet title={project.name} actions={actions} onClose={onClose} />
+  const reports = useReportSharing()
+
+  function openScreen(name: "ProjectForm" | "ShareLink" | "SnagLists"): void {
+    onClose()
+    navigation.navigate(name, { projectId: project.id })
+  }
+
+  if (reports.request) return <ReportSheets reports={reports} />
+  return (
+    <Sheet title={project.name} onClose={onClose}>
+      <ScrollView>
+        <ListRow title="Edit project" glyph={Pencil} onPress={() => openScreen("ProjectForm")} />
+        <ListRow title="Client link" glyph={Link} onPress={() => openScreen("ShareLink")} />
+        <ProjectDocuments
+          project={project}
+          onShare={reports.shareReport}
+          onOpenSnagLists={() => openScreen("SnagLists")}
+        />
+      </ScrollView>
+    </Sheet>
+  )
 }

@@ -11,7 +11,12 @@ import { type Action, useAction } from "@/lib/use-action"
 import { useServices } from "@/services/services-context"
 
 import { buildShowProjectAction } from "./project-navigation"
-import { type Project, projectFormSchema, type ProjectFormValues } from "./project-rules"
+import {
+  type Project,
+  projectFormSchema,
+  type ProjectFormValues,
+  type ProjectStatus,
+} from "./project-rules"
 import { createProject, deleteProject, updateProject } from "./project-writes"
 
 interface ProjectForm {
@@ -20,6 +25,11 @@ interface ProjectForm {
   save: Action
   upgradePrompt: { isOpen: boolean; close: () => void; resumeSave: Action }
   deleteAndLeave: (project: Project) => Promise<void>
+  showSnags: (project: Project) => void
+}
+
+export function isHandingOver(original: Project | null, status: ProjectStatus): boolean {
+  return original !== null && original.status !== "handedOver" && status === "handedOver"
 }
 
 export function useProjectForm(original: Project | null, isForVisit: boolean): ProjectForm {
@@ -35,7 +45,8 @@ export function useProjectForm(original: Project | null, isForVisit: boolean): P
       status: original?.status ?? "active",
     },
   })
-  const guard = useLeaveGuard(form.formState.isDirty)
+  const { isDirty, dirtyFields } = form.formState
+  const guard = useLeaveGuard(isDirty)
   const canActivate = canActivateProject(useStudio(), useRecords("project"))
   const [isPromptOpen, setIsPromptOpen] = useState(false)
 
@@ -45,7 +56,9 @@ export function useProjectForm(original: Project | null, isForVisit: boolean): P
     else await createProject(workspace, projectId, values)
     haptics.confirmSave()
     guard.allowLeaving()
-    if (original || isForVisit) navigation.goBack()
+    if (isHandingOver(original, values.status)) {
+      navigation.dispatch(StackActions.replace("Handover", { projectId }))
+    } else if (original || isForVisit) navigation.goBack()
     else navigation.dispatch(buildShowProjectAction(projectId))
   }
 
@@ -61,6 +74,12 @@ export function useProjectForm(original: Project | null, isForVisit: boolean): P
     navigation.dispatch(StackActions.popToTop())
   }
 
+  /** Viewing the snags postpones the handover, so only edits to other fields need confirmation. */
+  function showSnags(project: Project): void {
+    if (Object.keys(dirtyFields).every((name) => name === "status")) guard.allowLeaving()
+    navigation.dispatch(buildShowProjectAction(project.id, "snags"))
+  }
+
   return {
     form,
     guard,
@@ -71,5 +90,6 @@ export function useProjectForm(original: Project | null, isForVisit: boolean): P
       resumeSave: useAction(() => form.handleSubmit(saveAndLeave)()),
     },
     deleteAndLeave,
+    showSnags,
   }
 }

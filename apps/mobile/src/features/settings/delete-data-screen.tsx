@@ -15,6 +15,7 @@ import { Button } from "@/components/ui/button"
 import { ListRow, type ListRowProps } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
 import { TextField } from "@/components/ui/text-field"
+import { StudioExportBanner } from "@/features/reports/studio-export-banner"
 import { useSessionManager } from "@/features/session/session-context"
 import type { DeletionScope } from "@/features/session/session-manager"
 import { matchesStudioName } from "@/features/studio/studio-rules"
@@ -86,6 +87,7 @@ export function DeleteDataScreen(): ReactNode {
             {isOwner && " To leave the studio running, make a teammate its owner first."}
           </Text>
         </View>
+        {isOwner && <StudioExportBanner />}
         <View className="border-t border-border">
           {CONSEQUENCES[scope].map((row) => (
             <ListRow key={row.title} {...row} />

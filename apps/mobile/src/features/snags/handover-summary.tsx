@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import Stamp from "lucide-react-native/icons/stamp"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
@@ -10,15 +9,18 @@ import { Banner } from "@/components/ui/banner"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { ListRow } from "@/components/ui/list-row"
 import { useBalanceLabel } from "@/features/fees/use-balance-label"
-import { buildShowProjectAction } from "@/features/projects/project-navigation"
 import { useProjectRecords } from "@/features/workspace/use-records"
 import { formatCount } from "@/lib/text"
 
 import { isOpen } from "./snag-rules"
 
+interface Props {
+  projectId: string
+  onShowSnags: () => void
+}
+
 /** Shown in the project form while its status is being changed to handed over. */
-export function HandoverSummary({ projectId }: { projectId: string }): ReactNode {
-  const navigation = useNavigation()
+export function HandoverSummary({ projectId, onShowSnags }: Props): ReactNode {
   const openCount = useProjectRecords("snag", projectId).filter(isOpen).length
   const approvals = useProjectRecords("approval", projectId)
   const pendingCount = approvals.filter(({ status }) => status === "pending").length
@@ -30,13 +32,11 @@ export function HandoverSummary({ projectId }: { projectId: string }): ReactNode
   const approvalsText =
     pendingCount > 0 ? formatCount(pendingCount, "pending approval") : "No pending approvals"
   const balanceText = balanceLabel === null ? "No fees recorded" : `Balance ${balanceLabel}`
-  // The form's leave guard intercepts this action, and asks before its edits are discarded.
-  const showSnags = (): void => navigation.dispatch(buildShowProjectAction(projectId, "snags"))
 
   return (
     <View>
       {openCount > 0 ? (
-        <Banner tone="warning" glyph={TriangleAlert} message={snagsText} onPress={showSnags} />
+        <Banner tone="warning" glyph={TriangleAlert} message={snagsText} onPress={onShowSnags} />
       ) : (
         <Banner tone="success" glyph={CircleCheck} message="No snags are open" />
       )}
@@ -49,7 +49,7 @@ export function HandoverSummary({ projectId }: { projectId: string }): ReactNode
           confirmLabel="View open snags"
           cancelLabel="Continue"
           isDestructive={false}
-          onConfirm={showSnags}
+          onConfirm={onShowSnags}
           onClose={() => setIsWarningOpen(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import Pencil from "lucide-react-native/icons/pencil"
 import Plus from "lucide-react-native/icons/plus"
+import Share from "lucide-react-native/icons/share"
 import { type ReactNode, useMemo, useState } from "react"
 import { useWindowDimensions, View } from "react-native"
 
@@ -43,7 +44,20 @@ export function SnagsTab({ projectId }: { projectId: string }): ReactNode {
           <UnfinishedSnagBanner projectId={projectId} onPress={openForm} />
           {snags.length > 0 && (
             <>
-              <SnagProgress snags={snags} />
+              <View className="flex-row items-center gap-4">
+                <View className="flex-1">
+                  <SnagProgress snags={snags} />
+                </View>
+                <Button
+                  label={isNarrow ? "Send" : "Send list"}
+                  aria-label="Send snag list"
+                  glyph={Share}
+                  size="compact"
+                  variant="secondary"
+                  className="px-3.5"
+                  onPress={() => navigation.navigate("SnagLists", { projectId })}
+                />
+              </View>
               <View className="-mb-1 flex-row flex-wrap justify-between gap-2">
                 <Chips
                   label="Status"

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
+import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
+import FileText from "lucide-react-native/icons/file-text"
 import FolderInput from "lucide-react-native/icons/folder-input"
 import Trash from "lucide-react-native/icons/trash"
 import { type ReactNode, useState } from "react"
@@ -8,6 +10,9 @@ import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { IconButton } from "@/components/ui/icon-button"
 import { ProjectSheet } from "@/features/projects/project-sheet"
+import { buildVisitReport } from "@/features/reports/report-requests"
+import { ReportSheets } from "@/features/reports/report-sheets"
+import { useReportSharing } from "@/features/reports/use-report-sharing"
 import { useRecord } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatCount } from "@/lib/text"
@@ -24,7 +29,26 @@ export function VisitMenu({ visit }: { visit: Visit }): ReactNode {
   const closeOverlay = (): void => setOverlay(null)
   const photoCount = visit.photoIds.length
 
+  const project = useRecord("project", visit.projectId)
+  const reports = useReportSharing()
+
+  function shareReport(includeSnags: boolean): void {
+    if (project) reports.shareReport(buildVisitReport(project, visit, includeSnags))
+  }
+
   const actions: SheetAction[] = [
+    {
+      title: "Share report",
+      subtitle: "A PDF of the note and photos",
+      glyph: FileText,
+      onPress: () => shareReport(false),
+    },
+    {
+      title: "Share report with snags",
+      subtitle: "Adds the snags opened and closed that day",
+      glyph: ClipboardList,
+      onPress: () => shareReport(true),
+    },
     { title: "Move to another project", glyph: FolderInput, onPress: () => setOverlay("move") },
     {
       title: "Delete visit",
@@ -44,6 +68,7 @@ export function VisitMenu({ visit }: { visit: Visit }): ReactNode {
           onClose={closeOverlay}
         />
       )}
+      <ReportSheets reports={reports} />
       {overlay === "move" && (
         <ProjectSheet
           title="Move to"

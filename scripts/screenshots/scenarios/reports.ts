@@ -1,0 +1,42 @@
+import type { Driver } from "../driver"
+
+export async function runScenario(driver: Driver): Promise<void> {
+  await driver.signIn()
+  await driver.pressControl("Menu")
+  await driver.pressControl("Settings")
+  await driver.pressControl(/^Delete my data/)
+  await driver.captureScreen("delete-studio")
+  await driver.pressControl("Close")
+  await driver.pressControl("Menu")
+  await driver.pressControl("Projects")
+
+  await driver.pressControl(/^Courtyard House/)
+  await driver.pressControl("Snags", "tab")
+  await driver.captureScreen("snags")
+  await driver.pressControl("Send snag list")
+  await driver.captureScreen("snag-lists")
+  // An unanswered request keeps the progress on screen.
+  await driver.page.route("**/reports/snags*", () => {})
+  await driver.pressControl(/^Level Tiling/)
+  await driver.captureScreen("progress")
+  await driver.pressControl("Cancel")
+  await driver.pressControl("Close")
+
+  await driver.setOffline(true)
+  await driver.pressControl("Project options")
+  await driver.captureScreen("project-menu")
+  await driver.pressControl("Fee statement")
+  await driver.captureScreen("offline")
+  await driver.pressControl("Close")
+
+  await driver.pressControl("Edit project")
+  await driver.pressControl("Delete project")
+  await driver.captureScreen("delete-project")
+  await driver.pressControl("Cancel")
+  await driver.pressControl("Handed over", "radio")
+  await driver.pressControl("Continue")
+  await driver.pressControl("Save changes")
+  await driver.captureScreen("handover")
+  await driver.pressControl("Share handover pack")
+  await driver.captureScreen("unsynced")
+}
