@@ -4,10 +4,15 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, Uuid, func, make_url, select
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, Uuid, exc, func, make_url, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+
+# The server is unreachable, or no pooled connection became free in time.
+UNAVAILABILITY_ERRORS = (exc.OperationalError, exc.TimeoutError)
+# A backup holds this advisory lock, and the jobs that remove files share it.
+PURGE_LOCK_KEY = "purge"
 
 
 class Base(DeclarativeBase):
@@ -50,3 +55,9 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 async def acquire_advisory_lock(session: AsyncSession, key: str) -> None:
     """Block until no other transaction holds `key`; the lock ends with the transaction."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+async def try_shared_advisory_lock(session: AsyncSession, key: str) -> bool:
+    """Share `key` until the transaction ends, or return False if it is held exclusively."""
+    lock = func.pg_try_advisory_xact_lock_shared(func.hashtextextended(key, 0))
+    return bool(await session.scalar(select(lock)))

@@ -1,22 +1,26 @@
 """Conversion of exceptions to `{code, detail}` responses."""
 
+import errno
 import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.requests import ClientDisconnect
 from starlette.types import Scope
 
+from corbel.client_page.rendering import render_page
+from corbel.database import UNAVAILABILITY_ERRORS
 from corbel.errors import ApiError
 from corbel.schemas import MEGABYTE
 from corbel.sync.writes import ReplayWithoutRecordError
 
 MAX_REPORTED_ERROR_COUNT = 10
+MAX_LOCATION_LENGTH = 100
+STORAGE_FULL_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 
 logger = logging.getLogger(__name__)
 
@@ -29,6 +33,13 @@ def build_body_limit_response(scope: Scope) -> JSONResponse:
     limit = scope[MAX_BODY_SIZE_SCOPE_KEY] // MEGABYTE
     detail = f"the request body exceeds the limit of {limit} MB"
     return build_error_response(413, "body_too_large", detail)
+
+
+async def handle_database_error(request: Request, error: Exception) -> Response:
+    logger.error("Database operation failed: %s", error.args[0])
+    if request.url.path.startswith("/c/"):
+        return render_page("service_unavailable.html", 503)
+    return build_error_response(503, "database_unavailable", "the database is unavailable")
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -47,7 +58,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:
         messages = [
-            f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
+            f"{'.'.join(map(str, item['loc']))[:MAX_LOCATION_LENGTH]}: {item['msg']}"
             for item in error.errors()[:MAX_REPORTED_ERROR_COUNT]
         ]
         return build_error_response(400, "invalid_input", "; ".join(messages))
@@ -63,10 +74,17 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_disconnect(request: Request, error: ClientDisconnect) -> JSONResponse:
         return build_error_response(408, "request_incomplete", "the request body was cut off")
 
-    @app.exception_handler(OperationalError)
-    async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
-        logger.error("Database operation failed: %s", error.orig)
-        return build_error_response(503, "database_unavailable", "the database is unavailable")
+    for error_class in UNAVAILABILITY_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)
+
+    # After an unhandled error uvicorn closes the connection. A phone that is still sending its
+    # file would take that for being offline, and repeat the upload without limit.
+    @app.exception_handler(OSError)
+    async def handle_full_storage(request: Request, error: OSError) -> JSONResponse:
+        if error.errno not in STORAGE_FULL_ERRNOS:
+            raise error
+        logger.error("MEDIA_DIRECTORY or TMPDIR is full: %s", error)
+        return build_error_response(507, "server_storage_full", "the server's storage is full")
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

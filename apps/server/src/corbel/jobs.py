@@ -4,27 +4,55 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import UTC, timedelta
+from functools import wraps
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from corbel.auth.codes import delete_expired_codes
 from corbel.context import AppContext
 from corbel.data_deletion.purge import purge_deleted_studios
-from corbel.database import get_current_time
+from corbel.database import (
+    PURGE_LOCK_KEY,
+    UNAVAILABILITY_ERRORS,
+    get_current_time,
+    try_shared_advisory_lock,
+)
 from corbel.drawings.previews import render_pending_previews
 from corbel.mail.queue import send_queued_mail
 from corbel.media.cleanup import expire_abandoned_uploads, purge_deleted_media
 
 Job = Callable[[AppContext], Awaitable[None]]
 
+logger = logging.getLogger(__name__)
+
+
+def skip_during_backup(job: Job) -> Job:
+    """Wrap a job that removes files, which a database dump in progress can still refer to."""
+
+    @wraps(job)
+    async def run_unless_paused(context: AppContext) -> None:
+        async with context.session_factory.begin() as session:
+            if await try_shared_advisory_lock(session, PURGE_LOCK_KEY):
+                await job(context)
+
+    return run_unless_paused
+
+
 JOB_INTERVALS: dict[Job, timedelta] = {
     send_queued_mail: timedelta(seconds=2),
     render_pending_previews: timedelta(seconds=2),
-    purge_deleted_studios: timedelta(seconds=30),
-    purge_deleted_media: timedelta(seconds=5),
+    skip_during_backup(purge_deleted_studios): timedelta(seconds=30),
+    skip_during_backup(purge_deleted_media): timedelta(seconds=5),
     expire_abandoned_uploads: timedelta(hours=1),
     delete_expired_codes: timedelta(hours=1),
 }
+
+
+async def run_job(job: Job, context: AppContext) -> None:
+    try:
+        await job(context)
+    except UNAVAILABILITY_ERRORS as error:
+        logger.warning("job=%s failed and will be repeated: %s", job.__name__, error.args[0])
 
 
 @asynccontextmanager
@@ -34,9 +62,10 @@ async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC)
     for job, interval in JOB_INTERVALS.items():
         scheduler.add_job(
-            job,
+            run_job,
             "interval",
-            args=[context],
+            args=[job, context],
+            name=job.__name__,
             seconds=interval.total_seconds(),
             next_run_time=get_current_time(),
             misfire_grace_time=None,

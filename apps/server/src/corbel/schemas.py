@@ -15,6 +15,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 MEGABYTE = 1024 * 1024
+MAX_ITEM_COUNT = 1000
 MAX_UTC_OFFSET = timedelta(hours=14)
 
 
@@ -29,6 +30,14 @@ class ApiModel(BaseModel):
 
 class RequestModel(ApiModel):
     """Base of request bodies."""
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def reject_oversized_collection(cls, value: object) -> object:
+        """Refuse `value` before Pydantic builds one error for each of its invalid items."""
+        if isinstance(value, list | dict) and len(value) > MAX_ITEM_COUNT:
+            raise ValueError(f"item_count={len(value)} exceeds the limit of {MAX_ITEM_COUNT} items")
+        return value
 
     @field_validator("*")
     @classmethod

@@ -8,6 +8,7 @@ from fastapi import WebSocket, WebSocketDisconnect, status
 
 from corbel.auth.service import authenticate_token
 from corbel.context import AppContext
+from corbel.database import UNAVAILABILITY_ERRORS
 from corbel.errors import UnauthorizedError
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -17,15 +18,22 @@ HEARTBEAT_INTERVAL_SECONDS = 20
 async def serve_events(websocket: WebSocket, context: AppContext) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
-        token = await receive_token(websocket)
-        studio_id = await find_studio_id(context, token)
-        if studio_id is None:
-            await websocket.close(status.WS_1008_POLICY_VIOLATION)
-            return
-        async with asyncio.TaskGroup() as tasks:
-            sender = tasks.create_task(send_events(websocket, context, token, studio_id))
-            await wait_for_disconnect(websocket)
-            sender.cancel()
+        try:
+            await authenticate_and_stream(websocket, context)
+        except* UNAVAILABILITY_ERRORS:
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def authenticate_and_stream(websocket: WebSocket, context: AppContext) -> None:
+    token = await receive_token(websocket)
+    studio_id = await find_studio_id(context, token)
+    if studio_id is None:
+        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        return
+    async with asyncio.TaskGroup() as tasks:
+        sender = tasks.create_task(send_events(websocket, context, token, studio_id))
+        await wait_for_disconnect(websocket)
+        sender.cancel()
 
 
 async def receive_token(websocket: WebSocket) -> str:

@@ -46,15 +46,17 @@ class SmtpMailer:
                 start_tls=self.settings.smtp_security == "starttls",
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        except (aiosmtplib.SMTPException, OSError) as error:
+        # ValueError means an unusable address, which must not block the mail queued behind it.
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
             raise MailError(f"SMTP_HOST={self.settings.smtp_host} failed: {error}") from error
 
     def build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self.settings.mail_from
         message["To"] = mail.recipient
-        # A subject can contain user text, and a header cannot contain a line break.
-        message["Subject"] = " ".join(mail.subject.split())
+        # A subject can contain user text, and a header cannot contain a line break. EmailMessage
+        # would also decode an RFC 2047 encoded word ("=?...?="), which can hold one.
+        message["Subject"] = " ".join(mail.subject.split()).replace("=?", "= ?")
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=urlsplit(self.settings.public_url).hostname)
         message.set_content(mail.body)

@@ -34,7 +34,13 @@ def validate_phone(phone: str) -> str:
     return phone
 
 
-Email = Annotated[EmailStr, AfterValidator(lambda email: email.lower())]
+def normalize_email(email: str) -> str:
+    if "=?" in email:
+        raise ValueError("email contains an RFC 2047 encoded word, which names another mailbox")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 Phone = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=40), AfterValidator(validate_phone)
 ]

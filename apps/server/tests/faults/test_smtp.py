@@ -1,0 +1,55 @@
+import asyncio
+from email import message_from_bytes
+
+import pytest
+
+from corbel.mail.mailer import Mail, MailError, SmtpMailer
+from dev.api_client import generate_id
+from tests.factories import generate_email
+from tests.utilities import get_error, wait_until
+
+# Python's email package decodes this RFC 2047 encoded word to text with a line break.
+ENCODED_EMAIL = "=?utf-8?q?a=0D=0Ab?=@example.com"
+
+
+def count_deferred_mail(deployment):
+    with deployment.connect_to_database() as connection:
+        return connection.execute("SELECT FROM queued_mail WHERE attempt_count > 0").rowcount
+
+
+def test_outage_fails_only_sign_in_and_queued_mail_is_sent_after_it(deployment):
+    owner = deployment.create_owner()
+    email = generate_email()
+
+    deployment.stop_smtp()
+    response = owner.post("/auth/request-code", json={"email": owner.email})
+    owner.invite_member(email)
+    assert get_error(response) == (503, "mail_unavailable")
+    assert wait_until(lambda: count_deferred_mail(deployment))
+    deployment.start_smtp()
+
+    assert "Studio Verandah" in wait_until(lambda: deployment.read_mail(email), timeout=60)
+    assert owner.sign_in(deployment, owner.email)
+
+
+def test_encoded_word_in_a_subject_adds_no_header(settings):
+    subject = "Join =?utf-8?q?a=0D=0AReply-To:_b@example.com?="
+
+    message = SmtpMailer(settings).build_message(Mail(generate_email(), subject, "Body"))
+
+    assert "Reply-To" not in message_from_bytes(message.as_bytes())
+
+
+@pytest.mark.parametrize("path", ["/auth/request-code", "/invitations"])
+def test_encoded_word_in_an_email_is_refused(owner, path):
+    response = owner.post(path, json={"id": generate_id(), "email": ENCODED_EMAIL})
+
+    assert get_error(response) == (400, "invalid_input")
+
+
+def test_unusable_recipient_raises_the_error_that_the_queue_handles(stopped_deployment, settings):
+    smtp_address = {"smtp_host": "127.0.0.1", "smtp_port": stopped_deployment.smtp_port}
+    mailer = SmtpMailer(settings.model_copy(update=smtp_address))
+
+    with pytest.raises(MailError):
+        asyncio.run(mailer.send_mail(Mail("a\nb@example.com", "Subject", "Body")))
