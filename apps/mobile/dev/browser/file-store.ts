@@ -6,6 +6,7 @@ const MIME_TYPES: Record<string, string> = {
   jpg: "image/jpeg",
   pdf: "application/pdf",
   png: "image/png",
+  webp: "image/webp",
   zip: "application/zip",
 }
 
@@ -44,6 +45,13 @@ export async function createBrowserFileStore(): Promise<FileStore> {
 
     async listFiles(directory) {
       return [...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`))
+    },
+
+    async countBytes(directory) {
+      const files = (await entries<string, Blob>()).filter(([path]) =>
+        path.startsWith(`${directory}/`),
+      )
+      return files.reduce((byteCount, [, blob]) => byteCount + blob.size, 0)
     },
 
     async uploadFile(path, { url, headers, fields, signal, onProgress }) {

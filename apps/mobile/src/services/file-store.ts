@@ -38,6 +38,7 @@ export interface FileStore {
   importFile(sourceUri: string, path: string): Promise<void>
   removeFile(path: string): Promise<void>
   listFiles(directory: string): Promise<string[]>
+  countBytes(directory: string): Promise<number>
   /** Sends a multipart form with the file as its `file` field. Resolves for any HTTP status. */
   uploadFile(path: string, request: UploadRequest): Promise<HttpResult>
   /** Reads the size and the first `headerLength` bytes of a picker's output. */
@@ -84,6 +85,11 @@ export const deviceFileStore: FileStore = {
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath)
     return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : []
+  },
+
+  async countBytes(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath)
+    return directory.exists ? (directory.size ?? 0) : 0
   },
 
   async uploadFile(path, { url, headers, fields, signal, onProgress }) {

@@ -6,6 +6,8 @@ import { type Draft, Drafts } from "./drafts"
 import { LocalFiles } from "./local-files"
 import { ignoreStorageError, MemberStorage } from "./member-storage"
 import { Outbox } from "./outbox"
+import { PageDownloads } from "./page-downloads"
+import { PageFiles } from "./page-files"
 import { RecordView } from "./record-view"
 import { RecordWriter } from "./record-writer"
 import { Recovery } from "./recovery"
@@ -25,6 +27,8 @@ export class Workspace {
   readonly engine: SyncEngine
   readonly files: LocalFiles
   readonly outbox: Outbox
+  readonly pageDownloads: PageDownloads
+  readonly pageFiles: PageFiles
   readonly recovery: Recovery
   readonly storage: MemberStorage
   readonly view: RecordView
@@ -46,6 +50,8 @@ export class Workspace {
     this.recovery = new Recovery(this.outbox, this.confirmed, services.fileStore)
     this.engine = new SyncEngine(services, token, this.confirmed, this.outbox)
     this.api = this.engine.api
+    this.pageFiles = new PageFiles(services.fileStore, this.api, membership.memberId)
+    this.pageDownloads = new PageDownloads(this.pageFiles, this.engine, this.view)
   }
 
   async open(): Promise<void> {
@@ -53,6 +59,7 @@ export class Workspace {
       this.confirmed.loadRecords(),
       this.outbox.loadOperations(),
       this.drafts.loadDrafts(),
+      this.pageFiles.loadFileNames(),
     ])
     for (const draft of this.drafts.listDrafts()) {
       if (this.isSaved(draft)) await this.drafts.removeDraft(draft.name).catch(ignoreStorageError)
@@ -61,16 +68,19 @@ export class Workspace {
     await this.files.removeUnownedFiles()
     this.outbox.store.subscribe(() => this.updateOwnedFiles())
     this.drafts.store.subscribe(() => this.updateOwnedFiles())
+    this.pageDownloads.start()
     this.engine.start()
   }
 
   close(): Promise<void> {
+    this.pageDownloads.stop()
     return this.engine.stop()
   }
 
   /** Closes the workspace and removes what the server can send again. Unsynced work stays. */
   async removeDownloadedData(): Promise<void> {
     await this.close()
+    await this.pageFiles.removeAllFiles()
     await removeConfirmedRecords(this.storage)
     await this.services.imageCache.clearImages()
     await this.services.fileStore.removeDownloads()

@@ -27,6 +27,11 @@ export class TestFileStore {
     return Array.from(names, (name) => `${directory}/${name}`)
   }
 
+  countBytes = async (directory) => {
+    const uris = (await this.listFiles(directory)).map(this.getUri)
+    return uris.reduce((byteCount, uri) => byteCount + fs.statSync(uri).size, 0)
+  }
+
   uploadFile = async (filePath, { url, headers, fields, signal, onProgress }) => {
     const body = new FormData()
     Object.entries(fields).forEach(([name, value]) => body.append(name, value))

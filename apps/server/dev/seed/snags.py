@@ -51,6 +51,16 @@ OPEN_SNAGS_BY_PROJECT = {
         DemoSnag("Gap in the roof formwork", "North bay", JOINER, "visit-structure-02", 4),
     ],
 }
+# The revision label of A-101 and the position on it, by the snag's description.
+PIN_POSITIONS = {
+    "Hollow tile by the window": ("B", 0.37, 0.65),
+    "Hairline crack in a tile": ("B", 0.40, 0.26),
+    "Tile cracked at the drain": ("B", 0.58, 0.26),
+    "Cracked floor tile": ("B", 0.585, 0.56),
+    "Stain by switch plate": ("B", 0.255, 0.41),
+    "Veneer edge lifting": ("B", 0.455, 0.51),
+    "Loose handrail": ("A", 0.39, 0.41),
+}
 
 
 def seed_snags(client: ApiClient, projects: dict[str, Json]) -> None:
@@ -62,6 +72,21 @@ def seed_snags(client: ApiClient, projects: dict[str, Json]) -> None:
     for project_name, demos in OPEN_SNAGS_BY_PROJECT.items():
         for demo in demos:
             log_snag(client, projects[project_name], demo, read_photo(demo.photo_name))
+    pin_snags(client)
+
+
+def pin_snags(client: ApiClient) -> None:
+    plan = next(item for item in client.list_records("drawing") if item["sheetNumber"] == "A-101")
+    revision_ids = {
+        revision["label"]: revision["id"]
+        for revision in client.list_records("drawingRevision")
+        if revision["drawingId"] == plan["id"]
+    }
+    for snag in client.list_records("snag"):
+        if snag["description"] in PIN_POSITIONS:
+            label, x, y = PIN_POSITIONS[snag["description"]]
+            pin = {"revisionId": revision_ids[label], "pageNumber": 1, "x": x, "y": y}
+            client.patch_json(f"/snags/{snag['id']}", pin=pin)
 
 
 def log_snag(client: ApiClient, project: Json, demo: DemoSnag, photo: bytes) -> Json:

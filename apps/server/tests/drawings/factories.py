@@ -13,6 +13,10 @@ def issue_drawing(owner, project, content=REVISION_A, **drawing_fields):
     return create_revision(owner, create_drawing(owner, project, **drawing_fields), content)
 
 
+def build_page_path(revision, page_number=1):
+    return f"/drawings/{revision['drawingId']}/revisions/{revision['id']}/pages/{page_number}"
+
+
 def encode_pdf(document):
     output = BytesIO()
     document.save(output)

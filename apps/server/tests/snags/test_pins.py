@@ -54,6 +54,19 @@ def test_drawing_delete_keeps_the_snag_without_its_pin(owner, snag_path):
     assert [snag["pin"] for snag in owner.list_records("snag")] == [None]
 
 
+def test_drawing_delete_sends_the_unpinned_snag_to_phones(owner, snag_path):
+    cursor = owner.get("/sync").json()["cursor"]
+
+    delete_drawing(owner)
+
+    changes = owner.get("/sync", params={"cursor": cursor}).json()["changes"]
+    assert [change["record"]["pin"] for change in changes if change["type"] == "snag"] == [None]
+
+
+def test_pin_beyond_the_last_page_is_dropped(owner, project, pin):
+    assert create_snag(owner, project, PHOTO, pin=pin | {"pageNumber": 2})["pin"] is None
+
+
 def test_replacing_the_pin_of_a_deleted_drawing_is_no_conflict(owner, project, pin, snag_path):
     delete_drawing(owner)
     new_pin = create_pin(owner, project)

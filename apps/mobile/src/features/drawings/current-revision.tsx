@@ -7,6 +7,7 @@ import { Badge } from "@/components/ui/badge"
 import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
+import { OfflineMark } from "@/features/offline-drawings/offline-mark"
 import { SyncBadge } from "@/features/workspace/sync-badge"
 
 import type { Revision } from "./drawing-rules"
@@ -35,6 +36,7 @@ export function CurrentRevision({ title, revision, files }: Props): ReactNode {
         </Text>
         <RevisionStatus revision={revision}>
           {revision.pageCount > 1 && <Badge label={`${revision.pageCount} pages`} />}
+          <OfflineMark revision={revision} />
           <SyncBadge syncState={revision.syncState} />
         </RevisionStatus>
       </View>

@@ -10,6 +10,7 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { IconButton } from "@/components/ui/icon-button"
 import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
+import { listPinnedSnags } from "@/features/sheet-viewer/pin-rules"
 import { useProjectRecords } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatCount } from "@/lib/text"
@@ -60,6 +61,7 @@ function DeleteDialog({ summary, onClose }: DeleteDialogProps): ReactNode {
   const workspace = useWorkspace()
   const { drawing, revisions } = summary
   const statuses = listApprovalStatuses(summary, useProjectRecords("approval", drawing.projectId))
+  const pinCount = listPinnedSnags(useProjectRecords("snag", drawing.projectId), revisions).length
 
   if (statuses.includes("approved") || statuses.includes("rejected")) {
     return (
@@ -74,6 +76,7 @@ function DeleteDialog({ summary, onClose }: DeleteDialogProps): ReactNode {
     revisions.length > 0 &&
       `Its ${formatCount(revisions.length, "revision is", "revisions are")} deleted for the studio and the client.`,
     statuses.includes("pending") && "The approval request that is waiting on it is withdrawn.",
+    pinCount > 0 && `${formatCount(pinCount, "snag loses its pin", "snags lose their pins")}.`,
     "This can't be undone.",
   ]
   return (

@@ -10,6 +10,7 @@ import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { FieldError } from "@/components/ui/text-field"
 import { Touchable } from "@/components/ui/touchable"
+import { OfflineMark } from "@/features/offline-drawings/offline-mark"
 import { SyncBadge } from "@/features/workspace/sync-badge"
 
 import type { DrawingSummary } from "./drawing-rules"
@@ -50,6 +51,7 @@ function DrawingRowContent({ summary }: Props): ReactNode {
             {drawing.title}
           </Text>
           <RevisionStatus revision={current}>
+            {current && <OfflineMark revision={current} isCompact />}
             {syncState === "failed" ? (
               <Badge tone="destructive" glyph={CircleAlert} label="Failed" />
             ) : (

@@ -61,6 +61,11 @@ function summarizeDrawing(drawing: Drawing, allRevisions: Revision[]): DrawingSu
   return { id: drawing.id, drawing, revisions, current, syncState: syncState ?? "synced" }
 }
 
+/** Returns the latest revision that the server has. Only such a revision has pages and pins. */
+export function findIssuedRevision({ revisions }: DrawingSummary): Revision | undefined {
+  return revisions.filter(({ isConfirmed }) => isConfirmed).at(-1)
+}
+
 export function findDrawingByName(
   summaries: DrawingSummary[],
   name: DrawingName,

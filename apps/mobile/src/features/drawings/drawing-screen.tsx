@@ -9,6 +9,7 @@ import { ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { DownloadSheet } from "@/features/downloads/download-sheet"
+import { EarlierPinsBanner } from "@/features/sheet-viewer/revision-banners"
 import { SyncBanner } from "@/features/uploads/sync-banner"
 import { QuickVisitButton } from "@/features/visits/quick-visit-button"
 import { DeletedRecordScreen } from "@/features/workspace/deleted-record-screen"
@@ -67,6 +68,7 @@ function DrawingDetails({ summary }: { summary: DrawingSummary }): ReactNode {
             message="This drawing has no file yet, so your client doesn't see it."
           />
         )}
+        {current && <EarlierPinsBanner summary={summary} revisionId={current.id} />}
         <ErrorBanner message={pick.errorMessage} />
         <Button
           label="Upload revision"

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Text } from "@/components/ui/text"
 import { TextField } from "@/components/ui/text-field"
+import { DownloadStatus } from "@/features/offline-drawings/download-status"
 import { AfterFirstDownload } from "@/features/workspace/first-download"
 import { useRefresh } from "@/features/workspace/use-sync-status"
 import { formatCount } from "@/lib/text"
@@ -47,6 +48,7 @@ export function DrawingsTab({ projectId }: { projectId: string }): ReactNode {
           />
         </View>
       )}
+      <DownloadStatus projectId={projectId} drawings={drawings} />
       {unissuedCount > 0 && (
         <Banner
           tone="warning"

@@ -27,8 +27,11 @@ export function useRevisionFiles(drawing: Drawing): RevisionFiles {
     })
   }
 
+  /** The server renders the pages, so a revision that has not synced opens as its file. */
   function openRevision(revision: Revision): void {
-    if (revision.mime === PDF_MIME) {
+    if (revision.isConfirmed) {
+      navigation.navigate("SheetViewer", { revisionId: revision.id })
+    } else if (revision.mime === PDF_MIME) {
       downloadRevision(revision, (uri) => launcher.openFile(uri, revision.mime))
     } else {
       const title = formatRevisionName(drawing, revision.label)

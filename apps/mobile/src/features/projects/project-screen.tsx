@@ -12,6 +12,7 @@ import { QuickVisitButton } from "@/features/visits/quick-visit-button"
 import { DeletedRecordScreen } from "@/features/workspace/deleted-record-screen"
 import { useRecord } from "@/features/workspace/use-records"
 import { useStoredValue } from "@/features/workspace/use-stored-value"
+import { useWorkspace } from "@/features/workspace/workspace-context"
 import type { ScreenProps } from "@/lib/routes"
 
 import { ProjectMenu } from "./project-menu"
@@ -20,11 +21,13 @@ import { PROJECT_TABS } from "./project-tabs"
 
 export function ProjectScreen({ route, navigation }: ScreenProps<"Project">): ReactNode {
   const { projectId, tab = "visits" } = route.params
+  const { pageDownloads } = useWorkspace()
   const project = useRecord("project", projectId)
   const { setValue: setLastOpenedProject } = useStoredValue<string>(LAST_OPENED_PROJECT)
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
   useEffect(() => setLastOpenedProject(projectId), [setLastOpenedProject, projectId])
+  useEffect(() => pageDownloads.enqueueProject(projectId), [pageDownloads, projectId])
 
   if (!project) return <DeletedRecordScreen noun="project" />
   const selectedTab = PROJECT_TABS.find(({ value }) => value === tab)

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react"
 
+import { StorageSection } from "@/features/offline-drawings/storage-section"
+
 import { AccountSection } from "./account-section"
 import { DataSection } from "./data-section"
 import { SettingsLayout } from "./settings-layout"
@@ -10,6 +12,7 @@ export function SettingsScreen(): ReactNode {
     <SettingsLayout leading="menu" title="Settings">
       <StudioSection />
       <AccountSection />
+      <StorageSection />
       <DataSection />
     </SettingsLayout>
   )

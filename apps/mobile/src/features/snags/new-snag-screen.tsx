@@ -11,7 +11,7 @@ import { buildLastUsedValues, EMPTY_SNAG_VALUES, type SnagFormValues } from "./s
 import { SnagFormBody } from "./snag-form-body"
 
 export function NewSnagScreen({ route }: ScreenProps<"NewSnag">): ReactNode {
-  const { projectId } = route.params
+  const { projectId, pin } = route.params
   const project = useRecord("project", projectId)
   const [savedCount, setSavedCount] = useState(0)
   const [initialValues, setInitialValues] = useState(EMPTY_SNAG_VALUES)
@@ -35,7 +35,9 @@ export function NewSnagScreen({ route }: ScreenProps<"NewSnag">): ReactNode {
         key={savedCount}
         projectId={projectId}
         initialValues={initialValues}
-        onAddAnother={startNextSnag}
+        pin={pin}
+        // The next pinned snag starts on the sheet, at its own position.
+        onAddAnother={pin ? undefined : startNextSnag}
       />
     </Screen>
   )

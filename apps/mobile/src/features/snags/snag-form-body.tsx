@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button"
 import { showToast } from "@/components/ui/toast"
 import { PhotoField } from "@/features/photos/photo-field"
 
+import { PinField } from "./pin-field"
 import { SnagFields } from "./snag-fields"
 import type { SnagFormValues } from "./snag-form"
 import { type SnagFormOptions, useSnagForm } from "./use-snag-form"
@@ -61,6 +62,7 @@ export function SnagFormBody({ onAddAnother, ...options }: Props): ReactNode {
           </View>
         }
       >
+        <PinField form={form} />
         <PhotoField field={photos} />
         <SnagFields form={form} suggestions={suggestions} />
       </FormBody>

@@ -4,6 +4,8 @@ import type { Records } from "@/api/types"
 import { buildLineSchema } from "@/lib/validation"
 import type { Draft } from "@/sync/drafts"
 
+import type { SnagPin } from "./snag-rules"
+
 export const snagFormSchema = z.object({
   description: buildLineSchema(4000).min(1, "Say what needs fixing."),
   location: buildLineSchema(120),
@@ -14,10 +16,15 @@ export const snagFormSchema = z.object({
     .refine((date) => date >= "1900" && date < "2200", "Choose a year from 1900 to 2199.")
     .nullable(),
   removePhotoIds: z.array(z.string()),
+  /** Only a new snag's form holds a pin. The sheet viewer changes a saved one. */
+  pin: z.custom<SnagPin>().nullish(),
 })
 
 export type SnagFormValues = z.infer<typeof snagFormSchema>
-export type SnagDetails = Pick<Records["snag"], Exclude<keyof SnagFormValues, "removePhotoIds">>
+export type SnagDetails = Pick<
+  Records["snag"],
+  Exclude<keyof SnagFormValues, "removePhotoIds" | "pin">
+>
 
 export const EMPTY_SNAG_VALUES: SnagFormValues = {
   description: "",

@@ -10,14 +10,20 @@ import { SyncBadge } from "@/features/workspace/sync-badge"
 import { SnagDateBadge } from "./snag-badges"
 import { formatSnagNumber, isOpen, type Snag } from "./snag-rules"
 
-export const SnagRow = memo(function SnagRow({ snag }: { snag: Snag }): ReactNode {
+interface Props {
+  snag: Snag
+  /** Replaces the default action, which opens the snag. */
+  onPress?: () => void
+}
+
+export const SnagRow = memo(function SnagRow({ snag, onPress }: Props): ReactNode {
   const navigation = useNavigation()
   const number = formatSnagNumber(snag)
   const [photoId] = isOpen(snag) ? snag.photoIds : snag.afterPhotoIds
   return (
     <Touchable
       className="flex-row gap-3 border-b border-border py-3"
-      onPress={() => navigation.navigate("Snag", { snagId: snag.id })}
+      onPress={onPress ?? (() => navigation.navigate("Snag", { snagId: snag.id }))}
     >
       <View className="h-[84px] w-[84px] overflow-hidden rounded-xl bg-muted">
         {photoId !== undefined && <MediaImage mediaId={photoId} width={400} className="flex-1" />}

@@ -3,6 +3,9 @@ import { countDaysSince } from "@/lib/dates"
 import type { LocalRecord } from "@/sync/record-view"
 
 export type Snag = LocalRecord<"snag">
+export type SnagPin = NonNullable<Snag["pin"]>
+
+const MAX_TITLE_DESCRIPTION_LENGTH = 60
 
 /** Limits the before photos, and the after photos of one close. */
 export const MAX_SNAG_PHOTO_COUNT = 5
@@ -18,6 +21,11 @@ export function formatSnagNumber({ number }: Records["snag"]): string | null {
 export function formatSnagTitle(snag: Records["snag"]): string {
   const number = formatSnagNumber(snag)
   return number ? `Snag ${number}` : "Snag"
+}
+
+export function truncateDescription({ description }: Records["snag"]): string {
+  const start = Array.from(description).slice(0, MAX_TITLE_DESCRIPTION_LENGTH).join("")
+  return start === description ? description : `${start}…`
 }
 
 export function isOpen({ status }: Snag): boolean {

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native"
 import CalendarGlyph from "lucide-react-native/icons/calendar"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import CircleCheck from "lucide-react-native/icons/circle-check"
-import MapPin from "lucide-react-native/icons/map-pin"
 import RotateCcw from "lucide-react-native/icons/rotate-ccw"
 import type { ReactNode } from "react"
 import { View } from "react-native"
@@ -17,11 +16,12 @@ import { formatCount } from "@/lib/text"
 
 import { ContractorRow } from "./contractor-row"
 import { SnagDateBadge } from "./snag-badges"
+import { SnagLocationRow } from "./snag-location-row"
 import { isLongDescription, isOpen, type Snag } from "./snag-rules"
 
 export function SnagSummary({ snag }: { snag: Snag }): ReactNode {
   const navigation = useNavigation()
-  const { description, location, dueDate, closedAt, afterPhotoIds } = snag
+  const { description, dueDate, closedAt, afterPhotoIds } = snag
   return (
     <View>
       <Text selectable variant={isLongDescription(description) ? "body" : "title"}>
@@ -32,7 +32,7 @@ export function SnagSummary({ snag }: { snag: Snag }): ReactNode {
         <SnagDateBadge snag={snag} />
         <SyncBadge syncState={snag.syncState} />
       </View>
-      {location !== null && <ListRow glyph={MapPin} title={location} subtitle="Location" />}
+      <SnagLocationRow snag={snag} />
       <ContractorRow snag={snag} />
       <ListRow
         glyph={CalendarGlyph}

@@ -1,13 +1,11 @@
-import type { Records, Schemas } from "@/api/types"
+import type { Schemas } from "@/api/types"
 import type { Collection } from "@/sync/collection"
 import type { Draft } from "@/sync/drafts"
 import { ignoreStorageError } from "@/sync/member-storage"
 import type { Workspace } from "@/sync/workspace"
 
 import { buildDraftName, type SnagDetails } from "./snag-form"
-import { formatSnagTitle, type Snag, UNASSIGNED_NUMBER } from "./snag-rules"
-
-const MAX_TITLE_DESCRIPTION_LENGTH = 60
+import { formatSnagTitle, type Snag, truncateDescription, UNASSIGNED_NUMBER } from "./snag-rules"
 
 type NewSnag = SnagDetails & Pick<Schemas["SnagCreate"], "projectId" | "pin">
 type SnagChanges = Omit<Schemas["SnagUpdate"], "previous" | "addPhotoIds">
@@ -91,9 +89,4 @@ export async function deleteSnag({ writer, drafts }: Workspace, snag: Snag): Pro
 
 function listPhotoIds({ files }: Draft): string[] {
   return files.map(({ mediaId }) => mediaId)
-}
-
-function truncateDescription({ description }: Records["snag"]): string {
-  const start = Array.from(description).slice(0, MAX_TITLE_DESCRIPTION_LENGTH).join("")
-  return start === description ? description : `${start}…`
 }

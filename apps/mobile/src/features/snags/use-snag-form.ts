@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { type UseFormReturn, useWatch } from "react-hook-form"
 
 import { type LeaveGuard, useLeaveGuard } from "@/components/form/leave-guard"
@@ -15,7 +15,7 @@ import {
   snagFormSchema,
   type SnagFormValues,
 } from "./snag-form"
-import { MAX_SNAG_PHOTO_COUNT, type Snag } from "./snag-rules"
+import { MAX_SNAG_PHOTO_COUNT, type Snag, type SnagPin } from "./snag-rules"
 import { createSnag, updateSnag } from "./snag-writes"
 
 export interface SnagFormOptions {
@@ -23,6 +23,8 @@ export interface SnagFormOptions {
   /** The snag to edit. Without it, the form creates one. */
   snag?: Snag
   initialValues: SnagFormValues
+  /** A new snag's pin. It replaces the pin of a restored draft. */
+  pin?: SnagPin
 }
 
 interface SnagForm {
@@ -35,7 +37,7 @@ interface SnagForm {
   discardDraft: () => Promise<void>
 }
 
-export function useSnagForm({ projectId, snag, initialValues }: SnagFormOptions): SnagForm {
+export function useSnagForm({ projectId, snag, initialValues, pin }: SnagFormOptions): SnagForm {
   const { haptics } = useServices()
   const workspace = useWorkspace()
   const draftName = snag ? buildDraftName("edit", snag.id) : buildDraftName("new", projectId)
@@ -58,10 +60,14 @@ export function useSnagForm({ projectId, snag, initialValues }: SnagFormOptions)
   const [wasSubmittedWithoutPhoto, setWasSubmittedWithoutPhoto] = useState(false)
   const isPhotoMissing = wasSubmittedWithoutPhoto && !hasPhoto
 
+  useEffect(() => {
+    if (pin) form.setValue("pin", pin)
+  }, [form, pin])
+
   function writeSnag(values: SnagFormValues): Promise<void> {
     const draft = workspace.drafts.getDraft(draftName)
     const details = buildSnagDetails(values)
-    if (!snag) return createSnag(workspace, { ...details, projectId }, draft)
+    if (!snag) return createSnag(workspace, { ...details, projectId, pin: values.pin }, draft)
     const original = { ...snag, ...buildSnagDetails(originalValues) }
     return updateSnag(workspace, original, { ...details, removePhotoIds }, draft)
   }

@@ -6,7 +6,7 @@ import aiofiles.os
 from anyio import to_thread
 
 from corbel.errors import InvalidInputError, NotFoundError, UnavailableError
-from corbel.media.images import decode_image
+from corbel.media.downscaling import downscale_image
 from corbel.media.models import Media
 from corbel.media.pdfs import PDF_MIME, render_pdf_page
 from corbel.media.service import PROCESSING_LIMITER
@@ -42,20 +42,16 @@ async def get_page_image_path(storage: MediaStorage, media: Media, page_number: 
 
 
 async def render_page(source_path: Path, mime: str, page_number: int, output_path: Path) -> None:
-    if mime != PDF_MIME:
-        await to_thread.run_sync(resize_image, source_path, output_path, limiter=PROCESSING_LIMITER)
-        return
     try:
-        max_widths = {output_path: PAGE_LONG_EDGE}
-        await render_pdf_page(source_path, page_number - 1, PAGE_LONG_EDGE, max_widths)
+        if mime == PDF_MIME:
+            max_widths = {output_path: PAGE_LONG_EDGE}
+            await render_pdf_page(source_path, page_number - 1, PAGE_LONG_EDGE, max_widths)
+        else:
+            arguments = (source_path, output_path, PAGE_LONG_EDGE)
+            await to_thread.run_sync(downscale_image, *arguments, limiter=PROCESSING_LIMITER)
     except SubprocessTimeoutError as error:
         detail = f"rendering page_number={page_number} exceeded its timeout"
-        raise UnavailableError("render_timeout", detail) from error
+        raise UnavailableError("server_error", detail) from error
     except SubprocessError as error:
-        detail = f"PDFium cannot render page_number={page_number}"
-        raise InvalidInputError("page_not_renderable", detail) from error
-
-
-def resize_image(source_path: Path, output_path: Path) -> None:
-    with source_path.open("rb") as source:
-        decode_image(source, PAGE_LONG_EDGE).save(output_path, "WEBP", quality=80, method=2)
+        detail = f"page_number={page_number} cannot be rendered"
+        raise InvalidInputError("damaged_file", detail) from error

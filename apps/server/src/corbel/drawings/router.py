@@ -1,9 +1,13 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from fastapi.responses import FileResponse
 
+from corbel.auth.dependencies import CurrentMember
+from corbel.context import Context
 from corbel.drawings import service
 from corbel.drawings.models import Drawing, DrawingRevision
+from corbel.drawings.pages import PAGE_MIME, get_page_image_path
 from corbel.drawings.schemas import (
     DrawingCreate,
     DrawingRead,
@@ -36,3 +40,17 @@ async def create_revision(
     drawing_id: UUID, body: DrawingRevisionCreate, write: Write
 ) -> DrawingRevision:
     return await write.run_once(service.create_revision, drawing_id, body)
+
+
+@router.get(
+    "/{drawing_id}/revisions/{revision_id}/pages/{page_number}", response_class=FileResponse
+)
+async def download_page(
+    drawing_id: UUID, revision_id: UUID, page_number: int, member: CurrentMember, context: Context
+) -> FileResponse:
+    # A session dependency would hold its connection during the render.
+    async with context.session_factory() as session:
+        media = await service.get_revision_media(session, member.studio_id, drawing_id, revision_id)
+    path = await get_page_image_path(context.media_storage, media, page_number)
+    # The app stores the file itself, and an HTTP cache's copy would outlive a sign-out.
+    return FileResponse(path, headers={"Cache-Control": "no-store"}, media_type=PAGE_MIME)

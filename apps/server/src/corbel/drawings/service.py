@@ -2,6 +2,7 @@ from uuid import UUID
 
 from pydantic import MISSING
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.approvals.drawing_rules import check_drawing_deletable, withdraw_superseded_approvals
 from corbel.database import get_current_time
@@ -13,11 +14,13 @@ from corbel.drawings.schemas import (
     DrawingRevisionCreate,
     DrawingUpdate,
 )
-from corbel.errors import ConflictError
+from corbel.errors import ConflictError, NotFoundError
 from corbel.media.attachments import attach_media
 from corbel.media.models import Media, OwnerType
 from corbel.media.pdfs import PDF_MIME
+from corbel.media.service import get_media
 from corbel.projects.models import Project
+from corbel.snags.pins import remove_drawing_pins
 from corbel.sync.deletion import delete_record
 from corbel.sync.edits import apply_edit
 from corbel.sync.writes import StudioWrite
@@ -52,6 +55,7 @@ async def delete_drawing(write: StudioWrite, drawing_id: UUID) -> None:
         return
     await write.get_record(Drawing, drawing_id)
     await check_drawing_deletable(write, drawing_id)
+    await remove_drawing_pins(write, drawing_id)
     await delete_record(write, Drawing, drawing_id)
 
 
@@ -81,6 +85,17 @@ async def create_revision(
         write.session.add(PreviewTask(revision_id=revision.id))
     await set_current_revision(write, drawing, revision)
     return revision
+
+
+async def get_revision_media(
+    session: AsyncSession, studio_id: UUID, drawing_id: UUID, revision_id: UUID
+) -> Media:
+    revision = await session.get(DrawingRevision, revision_id)
+    if revision is None or (revision.studio_id, revision.drawing_id) != (studio_id, drawing_id):
+        raise NotFoundError(
+            "not_found", f"drawing_id={drawing_id} has no revision_id={revision_id}"
+        )
+    return await get_media(session, studio_id, revision.media_id)
 
 
 def check_expected_revision(drawing: Drawing, body: DrawingRevisionCreate) -> None:

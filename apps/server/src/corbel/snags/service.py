@@ -4,13 +4,13 @@ from uuid import UUID
 from pydantic import MISSING
 
 from corbel.database import get_current_time
-from corbel.drawings.models import Drawing, DrawingRevision
 from corbel.errors import InvalidInputError
 from corbel.media.attachments import apply_photo_changes, attach_media
 from corbel.media.models import OwnerType
 from corbel.projects.models import Project
 from corbel.snags.models import MAX_SNAG_PHOTO_COUNT, Snag, SnagCounter, SnagStatus
-from corbel.snags.schemas import SnagClose, SnagCreate, SnagFields, SnagPin, SnagUpdate
+from corbel.snags.pins import resolve_pin
+from corbel.snags.schemas import SnagClose, SnagCreate, SnagFields, SnagUpdate
 from corbel.sync.edits import apply_edit
 from corbel.sync.writes import StudioWrite
 
@@ -85,18 +85,6 @@ async def allocate_number(write: StudioWrite, project_id: UUID) -> int:
         write.session.add(counter)
     counter.latest_number += 1
     return counter.latest_number
-
-
-async def resolve_pin(write: StudioWrite, project_id: UUID, pin: SnagPin | None) -> SnagPin | None:
-    """Return `pin`, or None if its revision is deleted or in another of the studio's projects."""
-    if pin is None or await write.is_deleted(pin.revision_id):
-        return None
-    revision = await write.find_record(DrawingRevision, pin.revision_id)
-    # A revision that was queued for a deleted project never arrives, and so has no tombstone.
-    if revision is None:
-        return None
-    drawing = await write.get_record(Drawing, revision.drawing_id)
-    return pin if drawing.project_id == project_id else None
 
 
 def clamp_phone_time(phone_time: datetime | None) -> datetime:
