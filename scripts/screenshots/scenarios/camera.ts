@@ -40,4 +40,11 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl("Save snag")
   await driver.waitForText("1 snag saved")
   await driver.captureScreen("camera-snag-saved")
+  await driver.pressControl("Done")
+
+  await driver.page.context().clearPermissions()
+  await driver.page.context().grantPermissions([])
+  await driver.pressControl("Camera")
+  await driver.waitForText(/Camera access is off/)
+  await driver.captureScreen("camera-denied")
 }

@@ -18,6 +18,10 @@ const browserNetwork: Network = {
   },
 }
 
+async function isCameraDenied(): Promise<boolean> {
+  return (await navigator.permissions.query({ name: "camera" })).state === "denied"
+}
+
 /** Replaces the device services that a browser lacks. `?api=` selects another server. */
 export async function createBrowserStandIns(): Promise<Partial<Services>> {
   const apiUrl = new URLSearchParams(window.location.search).get("api")
@@ -35,8 +39,8 @@ export async function createBrowserStandIns(): Promise<Partial<Services>> {
     network: browserNetwork,
     photoPicker: {
       ...devicePhotoPicker,
-      isCameraDenied: async () =>
-        (await navigator.permissions.query({ name: "camera" })).state === "denied",
+      isCameraDenied,
+      requestCameraAccess: async () => !(await isCameraDenied()),
     },
     sharing: {
       shareText: async (message) => window.alert(`On a phone, this shares:\n\n${message}`),

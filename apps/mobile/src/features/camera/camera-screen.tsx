@@ -57,7 +57,7 @@ export function CameraScreen({ route: { params }, navigation }: ScreenProps<"Cam
           onChangeFlashMode={setFlashMode}
           onClose={() => navigation.goBack()}
         />
-        <View className="flex-1 justify-center overflow-hidden bg-black">
+        <View className="flex-1 justify-center overflow-hidden">
           {access === "granted" && isCameraNeeded && (
             <Viewfinder cameraRef={cameraRef} flashMode={flashMode} onReadyChange={setIsReady} />
           )}
@@ -81,7 +81,7 @@ export function CameraScreen({ route: { params }, navigation }: ScreenProps<"Cam
               glyph={Smartphone}
               size="compact"
               variant="secondary"
-              className="absolute bottom-3 right-3 bg-black/70"
+              className="absolute bottom-4 self-center bg-black/70"
               disabled={isCapturing}
               isBusy={picker.isPending}
               onPress={() => picker.run("camera")}

@@ -1,6 +1,6 @@
 import fs from "node:fs"
 
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 import { PHOTO_PATH } from "@testing/studio-client"
 import {
   chooseDate,
@@ -73,6 +73,7 @@ test("each further snag takes 2 presses and repeats the last location, contracto
   const pressCount = await countPresses(async () => {
     await pressControl("Take snag photo")
     expect(await screen.findByLabelText("Description")).toHaveProp("autoFocus", true)
+    expect(screen.getByText("Level Tiling · Due 5 Jan 2199")).toBeOnTheScreen()
     await fillField("Description", "Loose grout")
     await pressControl("Save snag")
     await screen.findByText("2 snags saved")
@@ -89,6 +90,23 @@ test("each further snag takes 2 presses and repeats the last location, contracto
   }
   await expectServerRecords(owner, "snag", [expectedSnag, expectedSnag])
   await expectServerRecords(owner, "visit", [{ photoIds: [ANY_ID] }])
+})
+
+test("the repeated details of a further snag can be changed", async () => {
+  const { owner } = await setUpCamera()
+  await startSnag()
+  await pressControl("Save snag")
+  await pressControl("Take snag photo")
+
+  await pressControl("Change")
+  await fillField("Contractor", "Joinery Works")
+  await fillField("Description", "Loose handrail")
+  await pressControl("Save snag")
+
+  await expectServerRecords(owner, "snag", [
+    { contractorName: "Level Tiling" },
+    { contractorName: "Joinery Works" },
+  ])
 })
 
 test("the project pill files both the snag and the visit", async () => {

@@ -17,10 +17,14 @@ import {
   DueDateField,
   LocationField,
 } from "@/features/snags/snag-fields"
+import { snagFormSchema } from "@/features/snags/snag-form"
 import { useSnagSuggestions } from "@/features/snags/use-snag-suggestions"
 import { useRecord } from "@/features/workspace/use-records"
 
+import { LastUsedRow } from "./last-used-row"
 import { useSnagSheet } from "./use-snag-sheet"
+
+const lastUsedSchema = snagFormSchema.omit({ description: true })
 
 interface Props {
   projectId: string
@@ -33,6 +37,10 @@ export function SnagSheet({ projectId, onSaved }: Props): ReactNode {
   const suggestions = useSnagSuggestions(projectId)
   const project = useRecord("project", projectId)
   const [dialog, setDialog] = useState<"discard" | "project" | null>(null)
+  // A collapsed field could not show its error.
+  const [isExpanded, setIsExpanded] = useState(
+    () => !lastUsedSchema.safeParse(form.getValues()).success,
+  )
   // A sheet under the markup screen would intercept Android's back button.
   if (!useIsFocused()) return null
 
@@ -60,9 +68,19 @@ export function SnagSheet({ projectId, onSaved }: Props): ReactNode {
               <DescriptionField form={form} autoFocus={!form.getValues("description")} />
             </View>
           </View>
-          <LocationField form={form} suggestions={suggestions} />
-          <ContractorField form={form} suggestions={suggestions} />
-          <DueDateField form={form} />
+          {isExpanded ? (
+            <>
+              <LocationField form={form} suggestions={suggestions} />
+              <ContractorField form={form} suggestions={suggestions} />
+              <DueDateField form={form} />
+            </>
+          ) : (
+            <LastUsedRow
+              form={form}
+              locations={suggestions.locations}
+              onExpand={() => setIsExpanded(true)}
+            />
+          )}
         </ScrollView>
         <View className="gap-2 pt-3">
           <ErrorBanner message={save.errorMessage} />

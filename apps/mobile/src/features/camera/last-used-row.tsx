@@ -1,0 +1,39 @@
+import type { ReactNode } from "react"
+import { type UseFormReturn, useWatch } from "react-hook-form"
+
+import { ListRow } from "@/components/ui/list-row"
+import { Text } from "@/components/ui/text"
+import type { SnagFormValues } from "@/features/snags/snag-form"
+import { SuggestionChips } from "@/features/snags/suggestion-chips"
+import { formatShortDate } from "@/lib/dates"
+
+interface Props {
+  form: UseFormReturn<SnagFormValues>
+  locations: string[]
+  onExpand: () => void
+}
+
+/** Summarises the prefilled fields, so that all of them stay visible above the keyboard. */
+export function LastUsedRow({ form, locations, onExpand }: Props): ReactNode {
+  const [location, contractorName, dueDate] = useWatch({
+    control: form.control,
+    name: ["location", "contractorName", "dueDate"],
+  })
+  const dueLabel = dueDate ? `Due ${formatShortDate(dueDate)}` : "No due date"
+  return (
+    <>
+      <ListRow
+        title={location || "No location"}
+        subtitle={`${contractorName} · ${dueLabel}`}
+        trailing={<Text variant="label">Change</Text>}
+        className="rounded-xl border-b-0 bg-muted px-4"
+        onPress={onExpand}
+      />
+      <SuggestionChips
+        names={locations}
+        text={location}
+        onSelect={(name) => form.setValue("location", name)}
+      />
+    </>
+  )
+}
