@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native"
 import { StatusBar } from "expo-status-bar"
 import Smartphone from "lucide-react-native/icons/smartphone"
 import { type ReactNode, useRef, useState } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Screen } from "@/components/layout/screen"
@@ -23,7 +23,7 @@ import { ReviewSheet } from "./review-sheet"
 import { ShutterBar } from "./shutter-bar"
 import { SnagSheet } from "./snag-sheet"
 import { type CameraMode, useCamera } from "./use-camera"
-import { Viewfinder } from "./viewfinder"
+import { SENSOR_ASPECT_RATIO, Viewfinder } from "./viewfinder"
 
 const MODE_TABS: { value: CameraMode; label: string }[] = [
   { value: "visit", label: "Visit" },
@@ -32,6 +32,7 @@ const MODE_TABS: { value: CameraMode; label: string }[] = [
 
 export function CameraScreen({ route: { params }, navigation }: ScreenProps<"Camera">): ReactNode {
   const insets = useSafeAreaInsets()
+  const maxPreviewHeight = useWindowDimensions().width / SENSOR_ASPECT_RATIO
   const isFocused = useIsFocused()
   const cameraRef = useRef<CameraHandle>(null)
   const camera = useCamera(params, cameraRef)
@@ -57,7 +58,10 @@ export function CameraScreen({ route: { params }, navigation }: ScreenProps<"Cam
           onChangeFlashMode={setFlashMode}
           onClose={() => navigation.goBack()}
         />
-        <View className="flex-1 justify-center overflow-hidden">
+        <View
+          className="flex-1 justify-center overflow-hidden"
+          style={{ maxHeight: maxPreviewHeight }}
+        >
           {access === "granted" && isCameraNeeded && (
             <Viewfinder cameraRef={cameraRef} flashMode={flashMode} onReadyChange={setIsReady} />
           )}
@@ -88,7 +92,7 @@ export function CameraScreen({ route: { params }, navigation }: ScreenProps<"Cam
             />
           )}
         </View>
-        <View className="gap-4 pt-4" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View className="my-auto gap-4 pt-4" style={{ paddingBottom: insets.bottom + 16 }}>
           {project && (
             <View className="w-48 self-center">
               <PillTabs tabs={MODE_TABS} value={camera.mode} onChange={camera.selectMode} />

@@ -11,7 +11,7 @@ import { useServices } from "@/services/services-context"
 
 const ZOOM_PER_SCALE_DOUBLING = 0.25
 // iOS crops each photo to the preview, and Android crops the preview, unless their shapes match.
-const SENSOR_ASPECT_RATIO = 3 / 4
+export const SENSOR_ASPECT_RATIO = 3 / 4
 const NO_ZOOM = { pinchStart: 0, current: 0 }
 
 interface Props {
