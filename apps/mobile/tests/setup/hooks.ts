@@ -2,6 +2,9 @@ import { runCleanups } from "../cleanup"
 
 Object.assign(globalThis, globalThis.nodeNetworkGlobals)
 
+// React captures a stack for each element, which is slow at Jest's default depth of 100.
+Error.stackTraceLimit = 10
+
 beforeEach(() => {
   // A real server's responses update the app at moments that no act() call can enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false

@@ -7,6 +7,7 @@ import { View } from "react-native"
 
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
+import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 
 const BUTTON_WIDTH = 48
 const LEADING_BUTTONS = {
@@ -25,11 +26,12 @@ interface Props {
 
 export function ScreenHeader({ title, subtitle, leading, children }: Props): ReactNode {
   const navigation = useNavigation()
-  // Equal sides keep the title centred.
-  const sideWidth = Math.max(Children.toArray(children).length, 1) * BUTTON_WIDTH
+  const trailingWidth = Math.max(Children.toArray(children).length, 1) * BUTTON_WIDTH
+  // Equal sides centre the title, but a narrow phone needs that width for the title itself.
+  const leadingWidth = useIsNarrowScreen() ? BUTTON_WIDTH : trailingWidth
   return (
     <View className="min-h-14 flex-row items-center px-1 pb-1">
-      <View style={{ width: sideWidth }}>
+      <View style={{ width: leadingWidth }}>
         <IconButton
           {...LEADING_BUTTONS[leading]}
           onPress={() =>
@@ -60,7 +62,7 @@ export function ScreenHeader({ title, subtitle, leading, children }: Props): Rea
           </Text>
         ) : null}
       </View>
-      <View className="flex-row justify-end" style={{ width: sideWidth }}>
+      <View className="flex-row justify-end" style={{ width: trailingWidth }}>
         {children}
       </View>
     </View>

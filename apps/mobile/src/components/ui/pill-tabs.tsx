@@ -1,13 +1,12 @@
 import { type ReactNode, useEffect, useRef } from "react"
-import { ScrollView, useWindowDimensions, View } from "react-native"
+import { ScrollView, View } from "react-native"
 
 import { mergeClasses } from "@/lib/class-names"
+import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 
 import type { Choice } from "./chips"
 import { Text } from "./text"
 import { Touchable } from "./touchable"
-
-const MIN_WIDTH_FOR_REGULAR_TEXT = 360
 
 interface Props<Value extends string> {
   tabs: Choice<Value>[]
@@ -16,7 +15,7 @@ interface Props<Value extends string> {
 }
 
 export function PillTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactNode {
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_TEXT
+  const isNarrow = useIsNarrowScreen()
   const scrollView = useRef<ScrollView>(null)
   const isSelectionInSecondHalf = tabs.findIndex((tab) => tab.value === value) > tabs.length / 2
 

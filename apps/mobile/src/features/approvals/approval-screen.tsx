@@ -7,6 +7,7 @@ import { ScreenHeader } from "@/components/layout/screen-header"
 import { useBottomClearance } from "@/components/layout/screen-list"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
+import { getMemberName } from "@/features/team/team-rules"
 import { QuickVisitButton } from "@/features/visits/quick-visit-button"
 import { DeletedRecordScreen } from "@/features/workspace/deleted-record-screen"
 import { useRecord } from "@/features/workspace/use-records"
@@ -71,7 +72,7 @@ export function ApprovalScreen({ route }: ScreenProps<"Approval">): ReactNode {
           <LinkedDrawingRow approval={approval} />
           <ListRow
             glyph={User}
-            title={requester?.email ?? "A studio member"}
+            title={requester ? getMemberName(requester) : "A studio member"}
             subtitle={`Asked ${formatDateTime(approval.createdAt)}`}
           />
         </View>
