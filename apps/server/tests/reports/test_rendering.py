@@ -35,6 +35,12 @@ def test_extreme_note_stays_within_the_page(owner, project, get_visit_report, no
     assert "".join(texts).count("W") == note.count("W")
 
 
+def test_bidirectional_override_does_not_reverse_text(add_snag, get_report):
+    add_snag(description="\u202e\u0e33\u2028\u2764 Loose tile")
+
+    assert "Loose tile" in get_report("snags").text
+
+
 def test_character_without_a_font_is_reported(owner, project, get_visit_report, caplog):
     pdf = get_visit_report(owner.create_visit(project, note=f"Sill {UNASSIGNED_CHARACTER}"))
 
@@ -73,6 +79,13 @@ def test_missing_photo_file_is_marked(visit, photo_directory, get_visit_report):
     shutil.rmtree(photo_directory)
 
     assert "Image unavailable" in get_visit_report(visit).text
+
+
+def test_second_report_reuses_the_converted_photo(visit, photo_directory, get_visit_report):
+    get_visit_report(visit)
+    (photo_directory / "800.webp").unlink()
+
+    assert get_visit_report(visit).list_image_sizes() == [(64, 48)]
 
 
 def is_worker_running():

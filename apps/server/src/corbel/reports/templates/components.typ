@@ -1,6 +1,7 @@
 #import "theme.typ": *
 
-#let control-pattern = regex("[\p{Cc}\u{FEFF}--\n]")
+// Includes the bidirectional overrides, which can disguise text and crash typst's line breaking.
+#let control-pattern = regex("[\p{Cc}\p{Zl}\p{Zp}\u{202D}\u{202E}\u{FEFF}--\n]")
 #let blank-lines-pattern = regex("\n\s*\n")
 #let rtl-pattern = regex("^\P{L}*[\p{Arabic}\p{Hebrew}\p{Syriac}\p{Thaana}]")
 // These scripts have no spaces, and typst breaks their lines by itself.
