@@ -1,10 +1,10 @@
 import pytest
-from PIL import ImageOps
+from PIL import Image, ImageOps
 from pypdfium2 import PdfDocument, raw
 
 from corbel.media.cleanup import purge_deleted_media
 from tests.drawings.factories import build_page_path, build_raw_pdf, encode_pdf, issue_drawing
-from tests.factories import build_photo, decode_response_image
+from tests.factories import build_photo, decode_response_image, encode_image
 from tests.utilities import get_error, wait_until
 
 
@@ -77,6 +77,12 @@ def test_pin_coordinates_follow_the_crop_box(owner, project):
 )
 def test_image_drawing_is_a_page_of_at_most_4096_pixels(owner, project, size, expected_size):
     assert download_page(owner, project, build_photo(size)).size == expected_size
+
+
+def test_image_drawing_of_several_megabytes_is_a_page(owner, project):
+    content = encode_image(Image.effect_noise((5120, 320), sigma=100), "PNG")
+
+    assert download_page(owner, project, content).size == (4096, 256)
 
 
 def test_page_is_rendered_once(owner, revision, cached_path):
