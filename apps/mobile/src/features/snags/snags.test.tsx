@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { closeServerSnag, createServerSnag } from "@testing/snag-requests"
 import {
+  addCameraPhoto,
   addGalleryPhotos,
   chooseDate,
   expectServerRecords,
@@ -58,7 +59,7 @@ test("acceptance 8: a snag closes, with a date, only once it has an after photo"
   const { owner } = await openSnag()
   expect(await screen.findByRole("button", { name: "Close" })).toBeDisabled()
 
-  await pressControl("Add after photo")
+  await addCameraPhoto("Add after photo")
   await pressControl("Close")
 
   expect(await screen.findByText(/^Closed \d+ \w{3}$/)).toBeOnTheScreen()
@@ -76,7 +77,7 @@ test("a snag that is logged, closed and reopened offline syncs as open, with its
   await fillField("Contractor", "Joinery Works")
   await pressControl("Save")
   await pressControl(/Loose handrail/)
-  await pressControl("Add after photo")
+  await addCameraPhoto("Add after photo")
   await pressControl("Close")
   await pressControl("Reopen")
   await pressControl("Reopen snag")
