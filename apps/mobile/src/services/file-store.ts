@@ -67,6 +67,16 @@ function createPartialFile(downloadPath: string): File {
   return file
 }
 
+let hasRemovedStaleUploadBodies = false
+
+/** On iOS each upload's body is copied to this cache directory, and a killed process leaves it. */
+function removeStaleUploadBodies(): void {
+  if (hasRemovedStaleUploadBodies) return
+  hasRemovedStaleUploadBodies = true
+  const directory = new Directory(Paths.cache, "uploads")
+  if (directory.exists) directory.delete()
+}
+
 export const deviceFileStore: FileStore = {
   getUri: (path) => getFile(path).uri,
   hasFile: (path) => getFile(path).exists,
@@ -93,6 +103,7 @@ export const deviceFileStore: FileStore = {
   },
 
   async uploadFile(path, { url, headers, fields, signal, onProgress }) {
+    removeStaleUploadBodies()
     const result = await getFile(path).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: "file",

@@ -1,6 +1,10 @@
 import resource
 from contextlib import contextmanager
+from io import BytesIO
 
+import pytest
+
+from corbel.media.processing import write_photo_files
 from corbel.schemas import MEGABYTE
 from tests.factories import build_photo
 from tests.faults.factories import build_noise_photo, build_padded_pdf, build_upload
@@ -40,3 +44,12 @@ def test_upload_that_does_not_fit_is_retryable_and_leaves_no_file(stopped_deploy
 
     assert deployment.list_temporary_paths() == []
     assert owner.create_visit(owner.create_project(), [build_photo()])
+
+
+def test_photo_whose_last_bytes_do_not_fit_is_not_stored_truncated(tmp_path):
+    photo = build_photo()
+    write_photo_files(BytesIO(photo), tmp_path)
+    byte_count = (tmp_path / "full").stat().st_size
+
+    with pytest.raises(OSError, match="File too large"), limit_file_size(byte_count - 1):
+        write_photo_files(BytesIO(photo), tmp_path)

@@ -54,7 +54,7 @@ def send_oversized_requests(owner):
     yield post_file("drawingRevision", build_blank_pdf(501)), 400, "500 pages"
     yield post_stream("/media", FILE_PART_HEADER, MULTIPART_TYPE), 413, "200 MB"
     yield post_stream("/media", b"--x\r\nContent-Disposition: ", MULTIPART_TYPE), 400, "multipart"
-    yield post_stream("/media", b"id=", "application/x-www-form-urlencoded"), 400, "size"
+    yield post_stream("/media", b"id=", "application/x-www-form-urlencoded"), 400, "file"
     yield post_stream("/visits", b'"', "application/json"), 413, "1 MB"
     yield owner.post("/visits", json={"photoIds": [0] * 450_000}), 400, "items"
     labels = dict.fromkeys(map(str, range(90_000)), 0)
@@ -81,6 +81,7 @@ def test_input_past_each_limit_is_refused_in_bounded_memory(deployment):
 def test_declared_length_past_the_limit_is_refused_before_the_body_arrives(owner):
     requests_by_limit = {
         1: owner.build_request("POST", "/visits", json={}),
+        30: build_upload(owner, "visit", bytes(4096))[1],
         200: build_upload(owner, "drawingRevision", bytes(4096))[1],
     }
 

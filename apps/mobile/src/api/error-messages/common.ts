@@ -21,6 +21,7 @@ export const COMMON_MESSAGES: Record<string, string> = {
   record_deleted: "This was deleted on another phone, so your change wasn't applied.",
   request_incomplete: TIMEOUT_MESSAGE,
   server_error: SERVER_ERROR_MESSAGE,
+  server_storage_full: "The server is out of space. This is safe on your phone: try again later.",
   timeout: TIMEOUT_MESSAGE,
   too_many_attempts: "Too many wrong codes for this email. Try again tomorrow.",
   too_many_codes: "Too many codes were requested. Try again in an hour.",

@@ -7,7 +7,7 @@ from datetime import timedelta
 from pathlib import Path
 
 from corbel.errors import InvalidInputError, UnavailableError
-from corbel.media.images import decode_image, flatten_transparency
+from corbel.media.images import decode_image, encode_jpeg, flatten_transparency
 from corbel.media.processing import FileProperties, write_variants
 from corbel.schemas import MEGABYTE
 from corbel.subprocesses import SubprocessError, run_module_blocking
@@ -40,7 +40,7 @@ def rewrite_image(path: Path) -> FileProperties:
         image.save(path, "PNG", compress_level=3)
     else:
         # Chroma subsampling would blur thin coloured lines.
-        image.save(path, "JPEG", quality=95, subsampling="4:4:4")
+        path.write_bytes(encode_jpeg(image, quality=95, subsampling="4:4:4"))
     write_variants(image, path.parent)
     return FileProperties("image/png" if is_png else "image/jpeg", image.width, image.height)
 

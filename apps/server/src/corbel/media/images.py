@@ -79,3 +79,10 @@ def flatten_transparency(image: Image.Image) -> Image.Image:
     background = Image.new("RGB", image.size, "white")
     background.paste(image, mask=image)
     return background
+
+
+def encode_jpeg(image: Image.Image, quality: int, subsampling: str = "4:2:0") -> bytes:
+    """Encode in memory, because Pillow ignores a short write of a JPEG file on a full disk."""
+    output = BytesIO()
+    image.save(output, "JPEG", quality=quality, subsampling=subsampling)
+    return output.getvalue()

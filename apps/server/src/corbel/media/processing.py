@@ -7,7 +7,7 @@ from typing import BinaryIO
 
 from PIL import Image
 
-from corbel.media.images import decode_image, flatten_transparency
+from corbel.media.images import decode_image, encode_jpeg, flatten_transparency
 from corbel.media.storage import FULL_SIZE_FILE_NAME, VariantWidth, get_file_name
 from corbel.schemas import MEGABYTE
 
@@ -32,7 +32,7 @@ class Processor:
 
 def write_photo_files(source: BinaryIO, output_directory: Path) -> FileProperties:
     image = flatten_transparency(decode_image(source, PHOTO_LONG_EDGE))
-    image.save(output_directory / FULL_SIZE_FILE_NAME, "JPEG", quality=82)
+    (output_directory / FULL_SIZE_FILE_NAME).write_bytes(encode_jpeg(image, quality=82))
     write_variants(image, output_directory)
     return FileProperties("image/jpeg", image.width, image.height)
 

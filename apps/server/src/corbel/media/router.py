@@ -12,9 +12,9 @@ from corbel.media.models import Media
 from corbel.media.responses import build_media_response
 from corbel.media.schemas import MediaRead, MediaUpload
 from corbel.media.storage import VariantWidth
+from corbel.media.upload_form import MULTIPART_OVERHEAD, read_upload_form
 from corbel.schemas import MEGABYTE
 
-MULTIPART_OVERHEAD = 64 * 1024
 MAX_UPLOAD_BODY_SIZE = 200 * MEGABYTE + MULTIPART_OVERHEAD
 
 router = APIRouter(prefix="/media", tags=["media"])
@@ -35,7 +35,7 @@ def describe_upload_form() -> dict[str, object]:
 )
 async def upload_media(request: Request, member: CurrentMember, context: Context) -> Media:
     # FastAPI reads a declared form parameter before it authenticates, so the form is read here.
-    async with request.form(max_files=1, max_fields=10) as form:
+    async with read_upload_form(request) as form:
         try:
             upload = MediaUpload.model_validate(dict(form))
         except ValidationError as error:

@@ -23,12 +23,19 @@ from corbel.sync.writes import StudioWrite, begin_write
 # Bounds the memory that decoded images occupy in one worker.
 PROCESSING_LIMITER = CapacityLimiter(3)
 
-PROCESSORS = {OwnerType.STUDIO_LOGO: LOGO_PROCESSOR, OwnerType.DRAWING_REVISION: DRAWING_PROCESSOR}
+PROCESSORS: dict[str, Processor] = {
+    OwnerType.STUDIO_LOGO: LOGO_PROCESSOR,
+    OwnerType.DRAWING_REVISION: DRAWING_PROCESSOR,
+}
+
+
+def get_processor(owner_type: str) -> Processor:
+    return PROCESSORS.get(owner_type, PHOTO_PROCESSOR)
 
 
 async def store_upload(context: AppContext, member: Member, upload: MediaUpload) -> Media:
     """Store `upload`. A known id returns the stored media unchanged."""
-    processor = PROCESSORS.get(upload.owner_type, PHOTO_PROCESSOR)
+    processor = get_processor(upload.owner_type)
     check_byte_count(upload.file.size or 0, processor.max_byte_count)
     storage = context.media_storage
     async with storage.create_staging_directory() as directory:
