@@ -30,16 +30,19 @@ class ClientLink:
     def path(self) -> str:
         return f"/c/{self.project.share_token}"
 
-    def build_media_url(self, media_id: UUID, width: int | None = None) -> str:
-        query = f"?width={width}" if width else ""
+    def build_media_url(
+        self, media_id: UUID, width: int | None = None, is_cropped: bool = False
+    ) -> str:
+        query = f"?width={width}{'&crop=1' if is_cropped else ''}" if width else ""
         return f"{self.path}/media/{media_id}{query}"
 
     def build_approval_url(self, approval_id: UUID) -> str:
         return f"{self.path}/approvals/{approval_id}"
 
-    def build_srcset(self, media_id: UUID) -> str:
+    def build_srcset(self, media_id: UUID, is_cropped: bool) -> str:
         return ", ".join(
-            f"{self.build_media_url(media_id, width)} {width}w" for width in VariantWidth
+            f"{self.build_media_url(media_id, width, is_cropped)} {width}w"
+            for width in VariantWidth
         )
 
 

@@ -36,6 +36,7 @@ async def download_client_media(
     context: Context,
     session: Snapshot,
     width: VariantWidth | None = None,
+    crop: bool = False,
 ) -> Response:
     media = await get_visible_media(session, link, media_id)
-    return await build_media_response(request, context.media_storage, media, width)
+    return await build_media_response(request, context.media_storage, media, width, crop)

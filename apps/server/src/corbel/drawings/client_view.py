@@ -1,12 +1,12 @@
 """The drawings that a project's client may see: those with a current revision."""
 
+import re
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_date
-from natsort import natsorted
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,6 +22,8 @@ from corbel.media.models import Media
 from corbel.projects.models import Project
 
 DRAWINGS_PER_PAGE = 50
+NUMBER_PATTERN = re.compile(r"[0-9]+")
+SORT_DIGIT_COUNT = 20
 
 
 @dataclass(frozen=True)
@@ -61,9 +63,13 @@ class DrawingPage:
         return self.page_number * DRAWINGS_PER_PAGE < self.total_count
 
 
-def select_visible_revisions(project: Project) -> Select[DrawingRevision]:
+def select_current_revision_ids(project: Project) -> Select[UUID | None]:
     """Build the one visibility rule for revisions, which the page and the downloads share."""
-    current_ids = select(Drawing.current_revision_id).where(Drawing.project_id == project.id)
+    return select(Drawing.current_revision_id).where(Drawing.project_id == project.id)
+
+
+def select_visible_revisions(project: Project) -> Select[DrawingRevision]:
+    current_ids = select_current_revision_ids(project)
     return select(DrawingRevision).where(DrawingRevision.id.in_(current_ids))
 
 
@@ -86,19 +92,18 @@ async def list_current_drawings(session: AsyncSession, project: Project) -> list
 
 async def list_visible_revision_ids(session: AsyncSession, project: Project) -> list[UUID]:
     """Return the ids in natural sheet order: A-2 before A-10, and unnumbered sheets last."""
-    rows = await session.execute(
-        select_visible_revisions(project)
-        .join(Drawing, Drawing.id == DrawingRevision.drawing_id)
-        .with_only_columns(DrawingRevision.id, Drawing.identity_key)
-        # A-01 and A-1 tie in natural order, and must not swap between two pages.
-        .order_by(Drawing.identity_key)
-    )
-    return [row.id for row in natsorted(rows, key=lambda row: build_sort_key(row.identity_key))]
+    query = select_current_revision_ids(project).add_columns(Drawing.identity_key)
+    rows = (await session.execute(query)).all()
+    entries = sorted((build_sort_key(key), revision_id) for revision_id, key in rows if revision_id)
+    return [revision_id for _, revision_id in entries]
 
 
 def build_sort_key(identity_key: str) -> tuple[bool, str, str]:
-    sheet_key, title_key = split_identity_key(identity_key)
-    return not sheet_key, sheet_key, title_key
+    sheet_key, _ = split_identity_key(identity_key)
+    # Every view of the page sorts all of a project's sheets, and natsort is too slow for that.
+    padded_key = NUMBER_PATTERN.sub(lambda match: match[0].zfill(SORT_DIGIT_COUNT), identity_key)
+    # A-01 and A-1 tie in natural order, and must not swap between two pages.
+    return not sheet_key, padded_key, identity_key
 
 
 async def load_drawings(session: AsyncSession, revision_ids: list[UUID]) -> list[CurrentDrawing]:

@@ -7,19 +7,28 @@ from fastapi.responses import FileResponse
 from corbel.errors import NotFoundError
 from corbel.media.file_names import build_content_disposition
 from corbel.media.models import Media
+from corbel.media.processing import get_cropped_file_name
 from corbel.media.storage import MediaStorage, VariantWidth
 
 
 async def build_media_response(
-    request: Request, storage: MediaStorage, media: Media, width: VariantWidth | None
+    request: Request,
+    storage: MediaStorage,
+    media: Media,
+    width: VariantWidth | None,
+    prefers_crop: bool = False,
 ) -> Response:
+    path = storage.get_path(media, width)
+    if prefers_crop and width:
+        cropped_path = path.with_name(get_cropped_file_name(width))
+        if await aiofiles.os.path.exists(cropped_path):
+            path = cropped_path
     # no-cache makes a browser revalidate, so the caller's access check runs on every view.
-    headers = {"Cache-Control": "private, no-cache", "ETag": f'"{media.sha256}-{width or "full"}"'}
+    headers = {"Cache-Control": "private, no-cache", "ETag": f'"{media.sha256}-{path.stem}"'}
     if media.download_name and width is None:
         headers["Content-Disposition"] = build_content_disposition(media.download_name, "inline")
     if request.headers.get("If-None-Match") == headers["ETag"]:
         return Response(status_code=304, headers=headers)
-    path = storage.get_path(media, width)
     try:
         stat_result = await aiofiles.os.stat(path)
     except FileNotFoundError as error:

@@ -35,6 +35,8 @@ function createSlide(link, index) {
   // The loaded thumbnail fills the slide until the full-size photo arrives.
   const thumbnailUrl = link.querySelector("img")?.currentSrc
   if (thumbnailUrl) image.style.backgroundImage = `url("${thumbnailUrl}")`
+  // A cropped thumbnail can be wider than its photo.
+  image.addEventListener("load", () => image.style.removeProperty("background-image"))
   return image
 }
 

@@ -79,6 +79,21 @@ main {
   gap: 36px 56px;
   margin-top: 36px;
 }
+/* Browsers fetch lazy images far below the fold at once, and those slow the cover on a slow link.
+   Holding them off-screen for a moment gives the cover the whole link, without a script. */
+@media screen and (max-width: 899px) {
+  .cover + .sections {
+    animation: defer-photos 0.5s step-end;
+  }
+  .sections img {
+    translate: var(--photo-offset, none);
+  }
+}
+@keyframes defer-photos {
+  from {
+    --photo-offset: -20000px;
+  }
+}
 section > h2 {
   margin-bottom: 14px;
 }

@@ -2,8 +2,9 @@
 <svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="{{ path }}"/></svg>
 {%- endmacro %}
 
-{% macro render_photo(link, photo_id, sizes, alt, is_lazy=true) -%}
-<img {% if is_lazy %}loading="lazy"{% else %}fetchpriority="high"{% endif %} src="{{ link.build_media_url(photo_id, 800) }}" srcset="{{ link.build_srcset(photo_id) }}" sizes="{{ sizes }}" alt="{{ alt }}">
+{# is_cropped is for a frame that shows only the centre of a portrait photo. #}
+{% macro render_photo(link, photo_id, sizes, alt, is_lazy=true, is_cropped=false) -%}
+<img {% if is_lazy %}loading="lazy"{% else %}fetchpriority="high"{% endif %} src="{{ link.build_media_url(photo_id, 800, is_cropped) }}" srcset="{{ link.build_srcset(photo_id, is_cropped) }}" sizes="{{ sizes }}" alt="{{ alt }}">
 {%- endmacro %}
 
 {% macro render_back_link(link, fragment="") -%}

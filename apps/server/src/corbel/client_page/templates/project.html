@@ -34,7 +34,7 @@
 
 {% if cover_photo_id %}
 <div class="cover">
-  {{ render_photo(link, cover_photo_id, "(min-width: 1120px) 1080px, calc(100vw - 40px)", "Latest photo of the site", is_lazy=false) }}
+  {{ render_photo(link, cover_photo_id, "(min-width: 1120px) 1080px, calc(100vw - 40px)", "Latest photo of the site", is_lazy=false, is_cropped=true) }}
 </div>
 {% endif %}
 

@@ -10,7 +10,7 @@
 
 {% macro render_photo_tile(link, approval, photo_id, alt) -%}
 {% set is_single = approval.photo_ids | length == 1 %}
-{{ render_photo(link, photo_id, "(min-width: 760px) 680px, 90vw" if is_single else "(min-width: 760px) 340px, 45vw", alt) }}
+{{ render_photo(link, photo_id, "(min-width: 760px) 680px, 90vw" if is_single else "(min-width: 760px) 340px, 45vw", alt, is_cropped=true) }}
 {%- endmacro %}
 
 {% macro render_error(approval, errors, field_name) -%}

@@ -19,7 +19,7 @@
       {% if loop.index <= MOSAIC_TILE_COUNT %}
       {% set sizes = FULL_TILE_SIZES if photo_count == 1 else LARGE_TILE_SIZES if loop.first or photo_count == 2 else SMALL_TILE_SIZES %}
       <a href="{{ link.path }}/visits/{{ visit.id }}#photo-{{ loop.index }}" data-photo="{{ link.build_media_url(photo_id) }}">
-        {{ render_photo(link, photo_id, sizes, "Photo %d of %d, %s" % (loop.index, photo_count, date_label)) }}
+        {{ render_photo(link, photo_id, sizes, "Photo %d of %d, %s" % (loop.index, photo_count, date_label), is_cropped=photo_count != 2) }}
         {% if loop.index == MOSAIC_TILE_COUNT and not loop.last %}
         <span class="mosaic-overflow">+{{ photo_count - MOSAIC_TILE_COUNT }}</span>
         {% endif %}
