@@ -6,6 +6,10 @@ import type { Fields } from "./operation"
 const CURSOR_KEY = "cursor"
 const SHARD_KEY_PREFIX = "records/"
 
+const CONFIRMED_STATE = { syncState: "synced", isConfirmed: true } as const
+
+export type ConfirmedRecord = Fields & typeof CONFIRMED_STATE
+
 interface Entry {
   type: RecordType
   id: string
@@ -20,7 +24,7 @@ export class ConfirmedRecords {
   cursor = ""
   private storedCursor = ""
   private readonly shards = new Map<string, Map<string, Entry>>()
-  private readonly recordsByType = new Map<RecordType, Map<string, Fields>>()
+  private readonly recordsByType = new Map<RecordType, Map<string, ConfirmedRecord>>()
   private readonly changedShardNames = new Set<string>()
   /** During a download from the feed's beginning: the records that it has not repeated yet. */
   private readonly unrepeatedEntries = new Map<string, Entry>()
@@ -37,7 +41,7 @@ export class ConfirmedRecords {
     this.changedShardNames.clear()
   }
 
-  getRecords(recordType: RecordType): ReadonlyMap<string, Fields> {
+  getRecords(recordType: RecordType): ReadonlyMap<string, ConfirmedRecord> {
     return getOrCreateMap(this.recordsByType, recordType)
   }
 
@@ -66,7 +70,8 @@ export class ConfirmedRecords {
       const records = getOrCreateMap(this.recordsByType, type)
       if (record) {
         shard.set(id, { type, id, record })
-        records.set(id, record)
+        // In place: a copy of each record would double the memory and delay the first screen.
+        records.set(id, Object.assign(record, CONFIRMED_STATE))
       } else {
         shard.delete(id)
         records.delete(id)
@@ -81,7 +86,7 @@ export class ConfirmedRecords {
   async storeChanges(): Promise<void> {
     for (const shardName of this.changedShardNames) {
       const entries = [...getOrCreateMap(this.shards, shardName).values()]
-      await this.storage.writeValue(SHARD_KEY_PREFIX + shardName, entries)
+      await this.storage.writeValue(SHARD_KEY_PREFIX + shardName, entries.map(omitConfirmedState))
       this.changedShardNames.delete(shardName)
     }
     if (this.cursor !== this.storedCursor) {
@@ -94,6 +99,10 @@ export class ConfirmedRecords {
 export async function removeConfirmedRecords(storage: MemberStorage): Promise<void> {
   await storage.removeValue(CURSOR_KEY)
   await storage.removeValues(SHARD_KEY_PREFIX)
+}
+
+function omitConfirmedState(entry: Entry): Entry {
+  return { ...entry, record: { ...entry.record, syncState: undefined, isConfirmed: undefined } }
 }
 
 function getShardName(recordId: string): string {

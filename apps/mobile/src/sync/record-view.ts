@@ -13,12 +13,11 @@ export type LocalRecord<Type extends RecordType> = Records[Type] & {
 }
 
 type ViewRecord = Fields & { syncState: SyncState; isConfirmed: boolean }
+type ViewRecords = ReadonlyMap<string, ViewRecord>
 
 /** What screens show: the confirmed records with the outbox applied on top. */
 export class RecordView {
-  private readonly recordsByType = new Map<RecordType, Map<string, ViewRecord>>()
-  /** Keeps the identity of unchanged records, so that their rows do not render again. */
-  private readonly syncedRecords = new WeakMap<Fields, ViewRecord>()
+  private readonly recordsByType = new Map<RecordType, ViewRecords>()
   private readonly listeners = new Set<(recordType: RecordType) => void>()
 
   constructor(
@@ -52,33 +51,27 @@ export class RecordView {
     recordTypes.forEach((recordType) => this.listeners.forEach((listener) => listener(recordType)))
   }
 
-  private getRecords(recordType: RecordType): Map<string, ViewRecord> {
+  private getRecords(recordType: RecordType): ViewRecords {
     const records = this.recordsByType.get(recordType) ?? this.buildRecords(recordType)
     this.recordsByType.set(recordType, records)
     return records
   }
 
-  private buildRecords(recordType: RecordType): Map<string, ViewRecord> {
-    const records = new Map<string, ViewRecord>()
-    for (const [recordId, record] of this.confirmed.getRecords(recordType)) {
-      records.set(recordId, this.getSyncedRecord(record))
-    }
-    for (const operation of this.outbox.operations) {
-      if (operation.recordType !== recordType) continue
+  /** Unchanged records keep their identity, so that their rows do not render again. */
+  private buildRecords(recordType: RecordType): ViewRecords {
+    const confirmedRecords = this.confirmed.getRecords(recordType)
+    const operations = this.outbox.operations.filter(
+      (operation) => operation.recordType === recordType,
+    )
+    if (operations.length === 0) return confirmedRecords
+
+    const records = new Map<string, ViewRecord>(confirmedRecords)
+    for (const operation of operations) {
       const record = applyOperation(records.get(operation.recordId), operation)
       if (record) records.set(operation.recordId, record)
       else records.delete(operation.recordId)
     }
     return records
-  }
-
-  private getSyncedRecord(record: Fields): ViewRecord {
-    let syncedRecord = this.syncedRecords.get(record)
-    if (!syncedRecord) {
-      syncedRecord = { ...record, syncState: "synced", isConfirmed: true }
-      this.syncedRecords.set(record, syncedRecord)
-    }
-    return syncedRecord
   }
 }
 

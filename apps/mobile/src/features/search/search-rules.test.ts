@@ -1,5 +1,5 @@
 import { buildExcerpt } from "./excerpt"
-import { searchRecords } from "./search-rules"
+import { searchRecords, selectLatest } from "./search-rules"
 
 const RECORDS = {
   project: [{ id: "project", name: "Hill Street Café", clientName: "Søren O’Brien" }],
@@ -38,6 +38,15 @@ test.each([
 
 test.each(["island marble", "#15 stair", ".*", "null"])("%j finds nothing", (query) => {
   expect(searchIds(query)).toEqual([])
+})
+
+test.each([
+  [2, ["2029", "2028"]],
+  [9, ["2029", "2028", "2027", "2026", "2025"]],
+])("the latest %i results come newest first", (count, expectedYears) => {
+  const records = ["2026", "2028", "2025", "2029", "2027"].map((updatedAt) => ({ updatedAt }))
+
+  expect(selectLatest(records, count).map(({ updatedAt }) => updatedAt)).toEqual(expectedYears)
 })
 
 test("an excerpt starts shortly before a late match", () => {

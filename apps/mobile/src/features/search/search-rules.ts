@@ -6,6 +6,7 @@ export const SEARCH_TYPES = ["project", "visit", "drawing", "approval", "snag"] 
 export type SearchType = (typeof SEARCH_TYPES)[number]
 export type SearchRecords = { [Type in SearchType]: LocalRecord<Type>[] }
 
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/
 const SNAG_NUMBER_PATTERN = /(?:#|\bsnag\s+#?)\s*(\d+)\b/
 
 const SEARCHED_TEXTS: { [Type in SearchType]: (record: LocalRecord<Type>) => (string | null)[] } = {
@@ -34,7 +35,7 @@ export function splitQuery(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean)
 }
 
-/** Returns the records that contain every word of `query`, most recently changed first. */
+/** Returns the records that contain every word of `query`. */
 export function searchRecords(records: SearchRecords, query: string): SearchRecords {
   const terms = splitQuery(query)
   return {
@@ -44,6 +45,24 @@ export function searchRecords(records: SearchRecords, query: string): SearchReco
     approval: findMatches("approval", records.approval, terms),
     snag: findSnags(records.snag, foldText(query)),
   }
+}
+
+/** Returns the `count` most recently changed records, without sorting thousands of others. */
+export function selectLatest<Item extends { updatedAt: string }>(
+  records: Item[],
+  count: number,
+): Item[] {
+  const compareItems = (first: Item, second: Item): number =>
+    compareStrings(second.updatedAt, first.updatedAt)
+  const latest = records.slice(0, count).sort(compareItems)
+  for (const record of records.slice(count)) {
+    const oldest = latest[count - 1]
+    if (oldest && compareItems(record, oldest) < 0) {
+      latest[count - 1] = record
+      latest.sort(compareItems)
+    }
+  }
+  return latest
 }
 
 function findSnags(snags: LocalRecord<"snag">[], query: string): LocalRecord<"snag">[] {
@@ -60,12 +79,10 @@ function findMatches<Type extends SearchType>(
   records: LocalRecord<Type>[],
   terms: string[],
 ): LocalRecord<Type>[] {
-  return records
-    .filter((record) => {
-      const text = getFoldedText(recordType, record)
-      return terms.every((term) => text.includes(term))
-    })
-    .sort((first, second) => compareStrings(second.updatedAt, first.updatedAt))
+  return records.filter((record) => {
+    const text = getFoldedText(recordType, record)
+    return terms.every((term) => text.includes(term))
+  })
 }
 
 function getFoldedText<Type extends SearchType>(
@@ -74,7 +91,9 @@ function getFoldedText<Type extends SearchType>(
 ): string {
   let text = foldedTexts.get(record)
   if (text === undefined) {
-    text = foldText(SEARCHED_TEXTS[recordType](record).join(" "))
+    text = SEARCHED_TEXTS[recordType](record).join(" ")
+    // Folding dominates the first search, and changes only the case of ASCII text.
+    text = NON_ASCII_PATTERN.test(text) ? foldText(text) : text.toLowerCase()
     foldedTexts.set(record, text)
   }
   return text

@@ -3,7 +3,13 @@ import { useDeferredValue, useMemo, useState } from "react"
 import { useRecords } from "@/features/workspace/use-records"
 import type { LocalRecord } from "@/sync/record-view"
 
-import { SEARCH_TYPES, searchRecords, type SearchType, splitQuery } from "./search-rules"
+import {
+  SEARCH_TYPES,
+  searchRecords,
+  type SearchType,
+  selectLatest,
+  splitQuery,
+} from "./search-rules"
 
 const COLLAPSED_RESULT_COUNT = 4
 
@@ -60,7 +66,7 @@ function buildGroup(
 ): SearchItem[] {
   const resultCount = records.length
   if (resultCount === 0) return []
-  const shownRecords = isExpanded ? records : records.slice(0, COLLAPSED_RESULT_COUNT)
+  const shownRecords = selectLatest(records, isExpanded ? resultCount : COLLAPSED_RESULT_COUNT)
   const items: SearchItem[] = [{ id: `${type}-heading`, kind: "heading", type, resultCount }]
   for (const record of shownRecords) {
     items.push({ id: record.id, kind: "result", result: { type, record } as SearchResult })
