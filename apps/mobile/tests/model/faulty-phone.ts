@@ -49,11 +49,18 @@ export class FaultyPhone {
       this.requestsInFlight.add(result)
       return result.finally(() => this.requestsInFlight.delete(result))
     }
-    phone.storage.shouldFailWrite = () => {
-      const fault = this.storageFaults.shift()
-      if (fault === "kill") this.killProcess()
-      return fault !== undefined
+    for (const methodName of ["setItem", "removeItem"]) {
+      const write = phone.storage[methodName]
+      phone.storage[methodName] = (...args) => this.writeWithFault(() => write(...args))
     }
+  }
+
+  writeWithFault(write) {
+    const fault = this.storageFaults.shift()
+    if (fault === undefined) return write()
+    if (fault === "fail") return Promise.reject(new Error("Disk full"))
+    this.killProcess()
+    return new Promise(() => {})
   }
 
   killProcess() {
