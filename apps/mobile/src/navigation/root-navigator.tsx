@@ -30,7 +30,8 @@ export function RootNavigator(): ReactNode {
             name={name}
             // RouteDefinition pairs each name with its props, which the union here no longer shows.
             component={component as ComponentType}
-            options={{ presentation }}
+            // On iOS an explicit "card" opens behind a modal, whereas the default opens above it.
+            options={presentation === "card" ? {} : { presentation }}
             layout={({ children }) => (
               // A native modal is outside the app's gesture root.
               <GestureHandlerRootView>

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { OverlayHost } from "@/components/ui/overlay"
 import { Toast } from "@/components/ui/toast"
 
-const TOAST_BOTTOM_OFFSET = 88
 const PAGE_SHEET_TOP_PADDING = 8
 
 /** True inside an iOS modal, which starts below the status bar. */
@@ -25,7 +24,7 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
           {children}
         </View>
       </OverlayHost>
-      <Toast bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET} />
+      <Toast />
     </View>
   )
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 
 import { mergeClasses } from "@/lib/class-names"
+import { useAnnouncement } from "@/lib/use-announcement"
 
 import { type Glyph, Icon } from "./icon"
 import { Text } from "./text"
@@ -60,5 +61,6 @@ export function Banner({
 }
 
 export function ErrorBanner({ message }: { message: string | null | undefined }): ReactNode {
+  useAnnouncement(message)
   return message ? <Banner tone="destructive" glyph={CircleAlert} message={message} /> : null
 }

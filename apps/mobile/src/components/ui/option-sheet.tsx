@@ -29,21 +29,23 @@ interface Props {
 }
 
 /** A single choice from a list, which is searchable when it is long. */
-export function OptionSheet({
-  title,
-  options,
-  value,
-  emptyMessage,
-  onSelect,
-  onClose,
-}: Props): ReactNode {
+export function OptionSheet({ title, ...props }: Props): ReactNode {
+  return (
+    <Sheet title={title} onClose={props.onClose}>
+      <OptionList {...props} />
+    </Sheet>
+  )
+}
+
+/** Holds `query` inside the portal. A late `value` would reset the native input on each key. */
+function OptionList({ options, value, emptyMessage, onSelect, onClose }: Omit<Props, "title">): ReactNode {
   const [query, setQuery] = useState("")
   const foldedQuery = foldText(query.trim())
   const matches = options.filter((option) =>
     foldText(`${option.title} ${option.subtitle ?? ""}`).includes(foldedQuery),
   )
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
         <TextField label="Search" value={query} onChangeText={setQuery} autoCorrect={false} />
       )}
@@ -69,6 +71,6 @@ export function OptionSheet({
           />
         )}
       />
-    </Sheet>
+    </>
   )
 }

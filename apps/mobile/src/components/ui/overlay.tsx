@@ -1,3 +1,4 @@
+import { NavigationContext } from "@react-navigation/native"
 import { Portal, PortalHost } from "@rn-primitives/portal"
 import {
   createContext,
@@ -45,13 +46,19 @@ interface Props {
   children: ReactNode
 }
 
-/** Covers the screen with a backdrop, which closes it, as does Android's back button. */
+/**
+ * Covers the screen with a backdrop, which closes it, as does Android's back button. `children`
+ * update one render late, so a text input's state must be held by a component inside them.
+ */
 export function Overlay({ onClose, children }: Props): ReactNode {
   const name = useId()
+  const navigation = use(NavigationContext)
   const host = use(OverlayHostContext)
   if (!host) throw new Error("Overlay was rendered outside OverlayHost")
 
   const handleBack = useEffectEvent(() => {
+    // An overlay stays mounted under a screen that it opened.
+    if (navigation?.isFocused() === false) return false
     onClose()
     return true
   })

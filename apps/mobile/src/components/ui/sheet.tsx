@@ -1,8 +1,9 @@
 import X from "lucide-react-native/icons/x"
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { useKeyboardHeight } from "@/lib/use-keyboard-height"
 
 import { IconButton } from "./icon-button"
 import { Overlay } from "./overlay"
@@ -17,7 +18,7 @@ interface Props {
 /** A bottom sheet that stays above the keyboard. Render it only while it is open. */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets()
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0))
+  const keyboardHeight = useKeyboardHeight()
   return (
     <Overlay onClose={onClose}>
       <View style={[styles.container, { paddingTop: insets.top + 24 }]}>

@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from "react"
 import { TextInput, type TextInputProps, View } from "react-native"
 
 import { mergeClasses } from "@/lib/class-names"
+import { useAnnouncement } from "@/lib/use-announcement"
 import { useColors } from "@/theme/theme"
 
 import { Text } from "./text"
@@ -23,6 +24,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const colors = useColors()
   const [isFocused, setIsFocused] = useState(false)
+  useAnnouncement(error)
   return (
     <View className="gap-2">
       <Text variant="label">

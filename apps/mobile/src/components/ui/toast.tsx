@@ -1,10 +1,15 @@
 import { type ReactNode, useEffect } from "react"
 import { AccessibilityInfo, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { create } from "zustand"
+
+import { useKeyboardHeight } from "@/lib/use-keyboard-height"
 
 import { Text } from "./text"
 
 const TOAST_DURATION_MS = 3_500
+/** Clears the floating button, or the footer of a form. */
+const BOTTOM_OFFSET = 88
 
 const useToastStore = create<{ toast: { message: string } | null }>(() => ({ toast: null }))
 
@@ -13,7 +18,8 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message)
 }
 
-export function Toast({ bottomOffset }: { bottomOffset: number }): ReactNode {
+export function Toast(): ReactNode {
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET
   const toast = useToastStore((state) => state.toast)
 
   useEffect(() => {
@@ -26,7 +32,7 @@ export function Toast({ bottomOffset }: { bottomOffset: number }): ReactNode {
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ bottom: bottomOffset, pointerEvents: "none" }}
+      style={{ bottom, pointerEvents: "none" }}
     >
       <View role="status" className="rounded-3xl bg-foreground px-5 py-3">
         <Text variant="label" className="text-center text-background">

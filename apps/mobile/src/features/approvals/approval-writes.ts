@@ -1,7 +1,7 @@
 import type { Schemas } from "@/api/types"
 import type { Collection } from "@/sync/collection"
 import type { Draft } from "@/sync/drafts"
-import { isUnsentCreate } from "@/sync/operation"
+import { isUnsentCreate, type Operation } from "@/sync/operation"
 import type { Workspace } from "@/sync/workspace"
 
 import type { ApprovalFormValues } from "./approval-form-schema"
@@ -76,4 +76,16 @@ export async function withdrawApproval(
     },
   )
   return "queued"
+}
+
+/** Returns the refused `create` of a request without its linked revision. */
+export function unlinkRevision(create: Operation): Operation {
+  const { body, fields, referenceIds } = create
+  const drawingFields = { sheetNumber: null, drawingTitle: null, revisionLabel: null }
+  return {
+    ...create,
+    body: { ...body, revisionId: null },
+    fields: { ...fields, ...drawingFields, revisionId: null },
+    referenceIds: referenceIds.filter((id) => id !== fields.revisionId),
+  }
 }

@@ -120,17 +120,18 @@ export class SessionManager {
     })
   }
 
-  private async openSession({ token, email, membership }: StoredSession): Promise<SessionState> {
+  private async openSession(session: StoredSession): Promise<SessionState> {
+    const { token, email, membership } = session
     if (!membership) {
       const api = new ApiConnection(this.services, token, ({ kind, code }) => {
-        if (kind === "unauthorized") void this.endSession(email, code)
+        if (kind === "unauthorized") void this.endSession(session, code)
       })
       return { status: "withoutStudio", email, token, api }
     }
     const workspace = new Workspace(this.services, membership, token)
     workspace.engine.statusStore.subscribe(({ unauthorizedCode }, previous) => {
       if (unauthorizedCode && !previous.unauthorizedCode)
-        void this.endSession(email, unauthorizedCode)
+        void this.endSession(session, unauthorizedCode)
     })
     await storeWorkspaceAccount(workspace, email)
     await workspace.open()
@@ -138,10 +139,11 @@ export class SessionManager {
     return { status: "ready", workspace, token, api: new ApiConnection(this.services, token) }
   }
 
-  /** Handles a 401. */
-  private endSession(email: string, errorCode: string): Promise<void> {
+  /** Handles a 401, unless it is the late response of an earlier session. */
+  private endSession({ token, email }: StoredSession, errorCode: string): Promise<void> {
     return this.enqueue(async () => {
-      if (!("api" in this.store.getState())) return
+      const state = this.store.getState()
+      if (!("token" in state) || state.token !== token) return
       const workspace = this.findWorkspace()
       await this.closeSession(
         workspace && errorCode === "membership_ended"

@@ -1,35 +1,46 @@
 import { type ReactNode, useState } from "react"
 
 import { ErrorBanner } from "@/components/ui/banner"
+import { unlinkRevision } from "@/features/approvals/approval-writes"
 import { ProjectSheet } from "@/features/projects/project-sheet"
 import { useRecord } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { useAction } from "@/lib/use-action"
 
-import { FailureActions, type ResolverProps } from "./failure-actions"
+import { FailureActions, type Remedy, type ResolverProps } from "./failure-actions"
+import { UnsyncedContent } from "./unsynced-content"
 
 const MOVABLE_RECORD_TYPES = ["visit", "snag"]
 
-/** Offers another project to a visit or snag whose project was deleted before it synced. */
+/** For an operation whose record, or a record that it references, is not on the server. */
 export function DeletedRecordResolver({ operation, failure }: ResolverProps): ReactNode {
   const { recovery } = useWorkspace()
   const [isChoosing, setIsChoosing] = useState(false)
-  const projectId = operation.fields.projectId as string | undefined
+  const { id, recordType, fields } = operation
+  const projectId = fields.projectId as string | undefined
   const project = useRecord("project", projectId)
-  const move = useAction((destinationId: string) =>
-    recovery.moveToProject(operation.id, destinationId),
-  )
+  const move = useAction((destinationId: string) => recovery.moveToProject(id, destinationId))
 
-  if (!projectId || project || !MOVABLE_RECORD_TYPES.includes(operation.recordType)) {
-    return <FailureActions operation={operation} message={failure.message} remedies={[]} />
+  function describeFailure(): { message: string; remedies: Remedy[] } {
+    if (projectId && !project && MOVABLE_RECORD_TYPES.includes(recordType)) {
+      return {
+        message: "Its project was deleted on another phone.",
+        remedies: [{ label: "Move to another project", apply: () => setIsChoosing(true) }],
+      }
+    }
+    if (project && recordType === "approval" && fields.revisionId) {
+      const apply = (): Promise<void> => recovery.retryOperation(id, unlinkRevision)
+      return {
+        message: "Its drawing was deleted on another phone.",
+        remedies: [{ label: "Send without the drawing", apply }],
+      }
+    }
+    return { message: failure.message, remedies: [] }
   }
-  const remedy = { label: "Move to another project", apply: () => setIsChoosing(true) }
+
   return (
-    <FailureActions
-      operation={operation}
-      message="Its project was deleted on another phone."
-      remedies={[remedy]}
-    >
+    <FailureActions operation={operation} {...describeFailure()}>
+      <UnsyncedContent operation={operation} />
       <ErrorBanner message={move.errorMessage} />
       {isChoosing && (
         <ProjectSheet

@@ -36,13 +36,21 @@ export function DiscardButton({ operation }: { operation: Operation }): ReactNod
 function describeLoss(operation: Operation, dependants: Operation[]): string {
   const fileCount = [operation, ...dependants].flatMap(({ files }) => files).length
   const sentences = [
-    operation.kind === "create"
-      ? "It hasn't synced, so it's gone for good."
-      : `${operation.title} goes back to its last synced version.`,
+    describeOutcome(operation),
     dependants.length > 0 &&
       `These go with it: ${[...new Set(dependants.map(({ title }) => title))].join(", ")}.`,
     fileCount > 0 &&
       `${formatCount(fileCount, "photo or file is", "photos or files are")} removed from Corbel.`,
   ]
   return sentences.filter(Boolean).join(" ")
+}
+
+function describeOutcome({ kind, title, mayBeApplied, deletePath, clientNotice }: Operation): string {
+  // Only a create with a `deletePath` can be reversed after its request was sent.
+  if (mayBeApplied && !deletePath) {
+    return "It may already have reached the server. If it has, discarding doesn't undo it, so check it once you have signal."
+  }
+  if (kind === "create") return "It hasn't synced, so it's gone for good."
+  const clientWarning = clientNotice ? " The client keeps seeing it as it was." : ""
+  return `This change to ${title} is undone.${clientWarning}`
 }

@@ -19,6 +19,7 @@ const RESOLVERS: Record<string, ComponentType<ResolverProps>> = {
     <FailureActions operation={operation} message={failure.message} remedies={[]} />
   ),
   edit_conflict: ConflictResolver,
+  not_found: DeletedRecordResolver,
   record_deleted: DeletedRecordResolver,
   too_many_photos: ExcessPhotosResolver,
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { UserFacingError } from "@/lib/errors"
 import { useServices } from "@/services/services-context"
-import type { LocalFile } from "@/sync/operation"
+import type { LocalFile, Operation } from "@/sync/operation"
 
 import { FailureActions, type Remedy, type ResolverProps } from "./failure-actions"
 
@@ -25,11 +25,11 @@ export function FileResolver({ operation, failure }: ResolverProps): ReactNode {
 
   const isPhoto = file && !file.displayName && file.ownerType !== "studioLogo"
   const remedies: Remedy[] = isPhoto
-    ? [
-        { label: "Replace photo", apply: () => replacePhoto(file) },
-        { label: "Remove photo", apply: () => recovery.removeFile(operation.id, file.mediaId) },
-      ]
+    ? [{ label: "Replace photo", apply: () => replacePhoto(file) }]
     : [{ label: "Retry", apply: () => recovery.retryOperation(operation.id) }]
+  if (isPhoto && !hasOnlyRequiredPhoto(operation)) {
+    remedies.push({ label: "Remove photo", apply: () => recovery.removeFile(operation.id, file.mediaId) })
+  }
   const name = isPhoto
     ? `Photo ${index + 1} of ${operation.files.length}`
     : (file?.displayName ?? "Logo")
@@ -40,4 +40,9 @@ export function FileResolver({ operation, failure }: ResolverProps): ReactNode {
       remedies={remedies}
     />
   )
+}
+
+/** The server refuses to create or close a snag without a photo. */
+function hasOnlyRequiredPhoto({ recordType, kind, files }: Operation): boolean {
+  return recordType === "snag" && kind !== "update" && files.length === 1
 }

@@ -22,13 +22,12 @@ import { UploadProgress } from "./upload-progress"
 const GLYPHS = { create: Plus, update: Pencil, action: Pencil, delete: Trash }
 
 export function UploadRow({ operation }: { operation: Operation }): ReactNode {
-  const { title, changeLabel, clientNotice, failure, fields, referenceIds } = operation
+  const { title, changeLabel, clientNotice, failure, referenceIds } = operation
   const projects = useRecords("project")
   const [project] = referenceIds.flatMap((id) =>
     projects.filter((candidate) => candidate.id === id),
   )
   const photo = operation.files.find(({ displayName }) => !displayName)
-  const typedText = fields.note ?? fields.description
   return (
     <View className="gap-3 border-b border-border py-4">
       <View className="flex-row items-center gap-3">
@@ -55,9 +54,6 @@ export function UploadRow({ operation }: { operation: Operation }): ReactNode {
           </Text>
         </View>
       </View>
-      {failure?.code === "record_deleted" && typeof typedText === "string" && typedText !== "" && (
-        <Text selectable>{typedText}</Text>
-      )}
       {clientNotice !== undefined && <Banner tone="warning" glyph={Eye} message={clientNotice} />}
       {failure ? (
         <FailureResolver operation={operation} failure={failure} />

@@ -1,6 +1,6 @@
-import { screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { expectServerRecords, launchApp, openDrawerScreen, pressControl } from "@tests/app-driver"
-import { saveVisit, setUpSyncedPhone } from "@tests/sync-driver"
+import { createVisitDraft, saveVisit, setUpSyncedPhone } from "@tests/sync-driver"
 
 import { updateVisit } from "@/features/visits/visit-writes"
 
@@ -17,12 +17,13 @@ async function openUploads({ phone }, { isOnline = true } = {}) {
   await openDrawerScreen("Uploads")
 }
 
-async function queueEdit() {
+async function queueEdit(photoCount = 0) {
   const context = await setUpSyncedPhone()
   const visit = await context.owner.createVisit(context.project, { note: "Original" })
   await context.workspace.engine.pullChanges()
   context.phone.network.setOnline(false)
-  await updateVisit(context.workspace, visit, { note: "My note" })
+  const draft = await createVisitDraft(context, photoCount)
+  await updateVisit(context.workspace, visit, { note: "My note" }, draft)
   return { ...context, visit }
 }
 
@@ -70,6 +71,31 @@ test("an edit of a visit that a teammate deleted is refused with the reason", as
 
   expect(await screen.findByText(/deleted on another phone/)).toBeOnTheScreen()
   expect(await context.owner.listRecords("visit")).toEqual([])
+})
+
+test("a photo added to a visit that a teammate deleted can be saved elsewhere", async () => {
+  const context = await queueEdit(1)
+  const { phone, workspace } = context
+  const expectedUri = phone.fileStore.getUri(workspace.outbox.operations[0].files[0].path)
+  await context.owner.sendJson("DELETE", `/visits/${context.visit.id}`)
+  await openUploads(context)
+
+  await pressControl("Save or share photo 1")
+
+  await waitFor(() => expect(phone.sharing.shareFile).toHaveBeenCalledWith(expectedUri, "image/jpeg"))
+})
+
+test("discarding an edit that was already sent warns that it may stay", async () => {
+  const context = await queueEdit()
+  const { network } = context.phone
+  const route = `PATCH /visits/${context.visit.id}`
+  network.interceptRequests(route, () => new Promise(() => {}))
+  await openUploads(context)
+  await waitFor(() => expect(network.countRequests(route)).toBe(1))
+
+  await pressControl("Discard")
+
+  expect(await screen.findByText(/may already have reached the server/)).toBeOnTheScreen()
 })
 
 test.each([
