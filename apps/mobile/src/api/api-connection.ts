@@ -24,6 +24,7 @@ export interface MediaUpload {
   ownerType: OwnerType
   ownerId: string
   path: string
+  signal?: AbortSignal
   onProgress: (fraction: number) => void
 }
 
@@ -66,8 +67,9 @@ export class ApiConnection {
     await this.sendRequest(new Request(this.services.apiUrl + path, init))
   }
 
-  async uploadMedia({ mediaId, ownerType, ownerId, path, onProgress }: MediaUpload): Promise<void> {
-    await this.runTransfer((signal, restartTimeout) =>
+  async uploadMedia(upload: MediaUpload): Promise<void> {
+    const { mediaId, ownerType, ownerId, path, onProgress } = upload
+    const transfer: Transfer = (signal, restartTimeout) =>
       this.services.fileStore.uploadFile(path, {
         url: `${this.services.apiUrl}/media`,
         headers: this.headers,
@@ -77,8 +79,8 @@ export class ApiConnection {
           restartTimeout()
           onProgress(fraction)
         },
-      }),
-    )
+      })
+    await this.runTransfer(transfer, upload)
   }
 
   /** Streams an authenticated GET into the download cache, and returns the file's URI. */

@@ -14,8 +14,6 @@ export interface DraftFile extends LocalFile {
   isUncompressed?: boolean
   /** A gallery photo's EXIF date, as `YYYY-MM-DD`. */
   captureDate?: string
-  /** The saved photo of which this is a marked-up copy. */
-  replacedPhotoId?: string
 }
 
 /** An unsaved form that survives the app being killed. Nothing in it is uploaded. */

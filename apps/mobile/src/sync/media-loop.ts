@@ -15,6 +15,7 @@ export class MediaLoop {
   /** The sent fraction of each upload in flight, by media id. */
   readonly progressStore = createStore<Record<string, number>>(() => ({}))
   private readonly activeUploads = new Map<string, Promise<void>>()
+  private readonly abortControllers = new Map<string, AbortController>()
 
   constructor(
     private readonly context: PushContext,
@@ -23,6 +24,7 @@ export class MediaLoop {
 
   startUploads(): void {
     const { outbox, retryPolicy, isOnline } = this.context
+    this.abortRemovedUploads()
     if (!isOnline()) return
     for (const operation of outbox.operations) {
       if (operation.status !== "pending" || retryPolicy.isDelayed(operation.id)) continue
@@ -39,26 +41,45 @@ export class MediaLoop {
     while (this.activeUploads.size > 0) await Promise.all(this.activeUploads.values())
   }
 
+  /** A discarded file would otherwise keep its upload slot, and a logo would take effect. */
+  private abortRemovedUploads(): void {
+    const { operations } = this.context.outbox
+    for (const [mediaId, controller] of this.abortControllers) {
+      const isQueued = operations.some(({ files }) =>
+        files.some((file) => file.mediaId === mediaId),
+      )
+      if (!isQueued) controller.abort()
+    }
+  }
+
   private async runUpload(operation: Operation, file: LocalFile): Promise<void> {
+    const controller = new AbortController()
+    this.abortControllers.set(file.mediaId, controller)
     try {
-      await this.uploadAndRecord(operation, file)
+      await this.uploadAndRecord(operation, file, controller.signal)
     } catch (error) {
       ignoreStorageError(error)
       this.context.retryPolicy.recordStorageError(operation.id)
     } finally {
       this.activeUploads.delete(file.mediaId)
+      this.abortControllers.delete(file.mediaId)
       this.progressStore.setState(({ [file.mediaId]: _fraction, ...others }) => others, true)
     }
     this.startUploads()
   }
 
-  private async uploadAndRecord(operation: Operation, file: LocalFile): Promise<void> {
+  private async uploadAndRecord(
+    operation: Operation,
+    file: LocalFile,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { api, outbox, retryPolicy } = this.context
     try {
       if (!this.fileStore.hasFile(file.path)) throw new ApiError("refused", "file_missing")
       await api.uploadMedia({
         ...file,
         ownerId: operation.recordId,
+        signal,
         onProgress: (fraction) => this.progressStore.setState({ [file.mediaId]: fraction }),
       })
     } catch (error) {

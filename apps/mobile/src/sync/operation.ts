@@ -9,6 +9,8 @@ export interface LocalFile {
   path: string
   /** The name by which the user knows a document. Photos have none. */
   displayName?: string
+  /** The saved photo of which this is a marked-up copy. */
+  replacedPhotoId?: string
   isUploaded?: boolean
 }
 

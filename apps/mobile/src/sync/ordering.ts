@@ -9,11 +9,21 @@ export function findBlocker(
 }
 
 function mustWaitFor(operation: Operation, other: Operation): boolean {
+  if (isHide(operation)) {
+    const isEarlier = other.recordId === operation.recordId && other.sequence < operation.sequence
+    return isEarlier && "visibleToClient" in other.fields
+  }
   // Sequence is irrelevant here: an unsent visit can be moved to a project created after it.
   if (other.kind === "create" && operation.referenceIds.includes(other.recordId)) return true
   if (other.sequence >= operation.sequence) return false
   if (other.recordId === operation.recordId) return true
   return operation.kind === "delete" && other.referenceIds.includes(operation.recordId)
+}
+
+/** An edit that only hides commutes with every edit of other fields, so it can precede them. */
+function isHide({ kind, body }: Operation): boolean {
+  if (kind !== "update" || body?.visibleToClient !== false) return false
+  return Object.keys(body).every((name) => name === "visibleToClient" || name === "previous")
 }
 
 /** Returns the operations that cannot succeed without `create`, nearest first. */

@@ -74,7 +74,10 @@ export class RecordWriter {
     const update = buildUpdate(collection, original, values, options)
     await this.outbox.editOperations(async (editor) => {
       if (!update) return
-      const latest = this.listOperations(original.id).at(-1)
+      // An action sets no editable field, so the edit can move ahead of it.
+      const latest = this.listOperations(original.id)
+        .filter(({ kind }) => kind !== "action")
+        .at(-1)
       if (latest && isUnsentCreate(latest)) await editor.replaceOperation(mergeEdit(latest, update))
       else await editor.appendOperation(update)
     })

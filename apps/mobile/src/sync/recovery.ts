@@ -1,8 +1,14 @@
 import type { FileStore } from "@/services/file-store"
 
 import type { ConfirmedRecords } from "./confirmed-records"
-import { throwStorageError } from "./member-storage"
-import { type Fields, type LocalFile, type Operation, resetAttempts } from "./operation"
+import { ignoreStorageError, throwStorageError } from "./member-storage"
+import {
+  type Fields,
+  type LocalFile,
+  type Operation,
+  type PhotoChanges,
+  resetAttempts,
+} from "./operation"
 import { listDependants } from "./ordering"
 import type { Outbox } from "./outbox"
 
@@ -54,6 +60,9 @@ export class Recovery {
         })
       }
       for (const { id } of discarded.reverse()) await editor.removeOperation(id)
+      for (const edit of rebaseLaterEdits(operation, this.outbox.operations)) {
+        await editor.replaceOperation(edit).catch(ignoreStorageError)
+      }
     })
   }
 
@@ -67,12 +76,7 @@ export class Recovery {
   }
 
   removeFile(operationId: string, mediaId: string): Promise<void> {
-    return this.retryOperation(operationId, (operation) => ({
-      ...operation,
-      body: omitArrayItem(operation.body ?? {}, mediaId),
-      fields: omitArrayItem(operation.fields, mediaId),
-      files: operation.files.filter((file) => file.mediaId !== mediaId),
-    }))
+    return this.retryOperation(operationId, (operation) => omitFile(operation, mediaId))
   }
 
   async replaceFile(operationId: string, file: LocalFile, sourceUri: string): Promise<void> {
@@ -105,6 +109,33 @@ export class Recovery {
       }
       return { ...operation, fields, body: { ...operation.body, ...fields, previous } }
     })
+  }
+}
+
+/** Returns the edits whose `previous` came from `discarded`, corrected to avoid a false conflict. */
+function rebaseLaterEdits(discarded: Operation, operations: readonly Operation[]): Operation[] {
+  if (discarded.kind !== "update" || discarded.mayBeApplied) return []
+  let baseEntries = Object.entries(discarded.body?.previous as Fields)
+  return operations.flatMap((edit) => {
+    const isLater = edit.recordId === discarded.recordId && edit.sequence > discarded.sequence
+    const entries = baseEntries.filter(([name]) => name in edit.fields)
+    if (!isLater || edit.kind !== "update" || entries.length === 0) return []
+    baseEntries = baseEntries.filter((entry) => !entries.includes(entry))
+    const previous = { ...(edit.body?.previous as Fields), ...Object.fromEntries(entries) }
+    return { ...edit, body: { ...edit.body, previous } }
+  })
+}
+
+function omitFile(operation: Operation, mediaId: string): Operation {
+  const { files } = operation
+  const body: Fields & PhotoChanges = omitArrayItem(operation.body ?? {}, mediaId)
+  // Without its marked-up copy, the original photo must stay.
+  const originalId = files.find((file) => file.mediaId === mediaId)?.replacedPhotoId
+  return {
+    ...operation,
+    body: { ...body, removePhotoIds: body.removePhotoIds?.filter((id) => id !== originalId) },
+    fields: omitArrayItem(operation.fields, mediaId),
+    files: files.filter((file) => file.mediaId !== mediaId),
   }
 }
 

@@ -38,7 +38,13 @@ export function OptionSheet({ title, ...props }: Props): ReactNode {
 }
 
 /** Holds `query` inside the portal. A late `value` would reset the native input on each key. */
-function OptionList({ options, value, emptyMessage, onSelect, onClose }: Omit<Props, "title">): ReactNode {
+function OptionList({
+  options,
+  value,
+  emptyMessage,
+  onSelect,
+  onClose,
+}: Omit<Props, "title">): ReactNode {
   const [query, setQuery] = useState("")
   const foldedQuery = foldText(query.trim())
   const matches = options.filter((option) =>

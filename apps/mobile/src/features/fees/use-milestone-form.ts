@@ -1,5 +1,6 @@
 import { useState } from "react"
 
+import { type ModalForm, useModalForm } from "@/components/form/use-modal-form"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import type { RouteParams } from "@/lib/routes"
 import { useServices } from "@/services/services-context"
@@ -8,10 +9,9 @@ import { formatEditableAmount } from "./amounts"
 import { buildMilestoneSchema, type MilestoneValues } from "./fee-rules"
 import type { MilestoneSummary } from "./fee-totals"
 import { createMilestone, updateMilestone } from "./fee-writes"
-import { type FeeForm, useFeeForm } from "./use-fee-form"
 import { useProjectFees } from "./use-project-fees"
 
-interface MilestoneForm extends FeeForm<MilestoneValues<string>, MilestoneValues> {
+interface MilestoneForm extends ModalForm<MilestoneValues<string>, MilestoneValues> {
   original: MilestoneSummary | undefined
   currency: string
 }
@@ -40,6 +40,6 @@ export function useMilestoneForm({
     return createMilestone(workspace, { id, projectId, currency }, values)
   }
 
-  const feeForm = useFeeForm(buildMilestoneSchema(fees, original), defaultValues, saveMilestone)
-  return { ...feeForm, original, currency }
+  const modalForm = useModalForm(buildMilestoneSchema(fees, original), defaultValues, saveMilestone)
+  return { ...modalForm, original, currency }
 }

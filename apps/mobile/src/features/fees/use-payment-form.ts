@@ -1,5 +1,6 @@
 import { useState } from "react"
 
+import { type ModalForm, useModalForm } from "@/components/form/use-modal-form"
 import { useRecord } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { getToday } from "@/lib/dates"
@@ -11,10 +12,9 @@ import { decodeAmount, formatEditableAmount } from "./amounts"
 import { buildPaymentSchema, type PaymentValues } from "./fee-rules"
 import type { Milestone, MilestoneSummary, Payment } from "./fee-totals"
 import { createPayment, deletePayment, updatePayment } from "./fee-writes"
-import { type FeeForm, useFeeForm } from "./use-fee-form"
 import { useProjectFees } from "./use-project-fees"
 
-interface PaymentForm extends FeeForm<PaymentValues<string>, PaymentValues> {
+interface PaymentForm extends ModalForm<PaymentValues<string>, PaymentValues> {
   milestone: MilestoneSummary | undefined
   original: Payment | null
   currency: string
@@ -39,24 +39,24 @@ export function usePaymentForm(params: RouteParams["PaymentForm"]): PaymentForm 
     return milestone.record
   }
 
-  const feeForm = useFeeForm(buildPaymentSchema(fees, original), defaultValues, (values) =>
+  const modalForm = useModalForm(buildPaymentSchema(fees, original), defaultValues, (values) =>
     original
       ? updatePayment(workspace, getMilestoneRecord(), original, values)
       : createPayment(workspace, getMilestoneRecord(), idGenerator.generateRecordId(), values),
   )
 
   return {
-    ...feeForm,
+    ...modalForm,
     milestone,
     original,
     currency: fees.currency,
     fillAmount(amount) {
       const options = { shouldDirty: true, shouldValidate: true }
-      feeForm.form.setValue("amount", formatEditableAmount(amount), options)
+      modalForm.form.setValue("amount", formatEditableAmount(amount), options)
     },
     async deleteAndClose(payment) {
       await deletePayment(workspace, getMilestoneRecord(), payment)
-      feeForm.closeForm()
+      modalForm.closeForm()
     },
   }
 }

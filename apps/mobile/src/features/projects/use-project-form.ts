@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { StackActions, useNavigation } from "@react-navigation/native"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 
 import { type LeaveGuard, useLeaveGuard } from "@/components/form/leave-guard"
@@ -49,11 +49,15 @@ export function useProjectForm(original: Project | null, isForVisit: boolean): P
   const guard = useLeaveGuard(isDirty)
   const canActivate = canActivateProject(useStudio(), useRecords("project"))
   const [isPromptOpen, setIsPromptOpen] = useState(false)
+  // The button is pressable while the modal closes, and a second save would duplicate the project.
+  const isSaved = useRef(false)
 
   async function saveAndLeave(values: ProjectFormValues): Promise<void> {
+    if (isSaved.current) return
     const projectId = original?.id ?? idGenerator.generateRecordId()
     if (original) await updateProject(workspace, original, values)
     else await createProject(workspace, projectId, values)
+    isSaved.current = true
     haptics.confirmSave()
     guard.allowLeaving()
     if (isHandingOver(original, values.status)) {

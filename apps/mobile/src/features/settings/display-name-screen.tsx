@@ -2,25 +2,23 @@ import { type ReactNode, useState } from "react"
 import { z } from "zod"
 
 import { FormTextField } from "@/components/form/form-text-field"
+import { useModalForm } from "@/components/form/use-modal-form"
 import { Text } from "@/components/ui/text"
 import { saveDisplayName } from "@/features/team/member-writes"
 import { useCurrentMember } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { buildLineSchema } from "@/lib/validation"
-import { useServices } from "@/services/services-context"
 
-import { SettingsFormLayout, useSettingsForm } from "./settings-form"
+import { SettingsFormLayout } from "./settings-form"
 
 const formSchema = z.object({ displayName: buildLineSchema(80) })
 
 export function DisplayNameScreen(): ReactNode {
   const workspace = useWorkspace()
-  const { haptics } = useServices()
   const [member] = useState(useCurrentMember())
   const defaultValues = { displayName: member?.displayName ?? "" }
-  const { form, guard, save } = useSettingsForm(formSchema, defaultValues, async (values) => {
+  const { form, guard, save } = useModalForm(formSchema, defaultValues, async (values) => {
     if (member) await saveDisplayName(workspace, member, values.displayName)
-    haptics.confirmSave()
   })
   return (
     <SettingsFormLayout title="Your name" guard={guard} save={save}>

@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import type { Records } from "@/api/types"
 import { FormTextField } from "@/components/form/form-text-field"
+import { useModalForm } from "@/components/form/use-modal-form"
 import { Text } from "@/components/ui/text"
 import { EMAIL_INPUT_PROPS } from "@/features/session/credentials"
 import { LOGO_PREVIEW_SIZE, LogoRow } from "@/features/studio/logo-row"
@@ -13,9 +14,8 @@ import { getStudioDetails, studioDetailsSchema } from "@/features/studio/studio-
 import { updateStudio } from "@/features/studio/studio-writes"
 import { useStudio } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
-import { useServices } from "@/services/services-context"
 
-import { SettingsFormLayout, useSettingsForm } from "./settings-form"
+import { SettingsFormLayout } from "./settings-form"
 
 export function StudioDetailsScreen(): ReactNode {
   // Edits are compared with the studio as it was when the form opened.
@@ -25,14 +25,10 @@ export function StudioDetailsScreen(): ReactNode {
 
 function StudioDetailsForm({ studio }: { studio: Records["studio"] }): ReactNode {
   const workspace = useWorkspace()
-  const { haptics } = useServices()
-  const { form, guard, save } = useSettingsForm(
+  const { form, guard, save } = useModalForm(
     studioDetailsSchema,
     getStudioDetails(studio),
-    async (values) => {
-      await updateStudio(workspace, studio, values)
-      haptics.confirmSave()
-    },
+    (values) => updateStudio(workspace, studio, values),
   )
   const { control } = form
   const { field: logo } = useController({ control, name: "logo" })

@@ -56,7 +56,6 @@ export function getStudioDetails(studio: Records["studio"]): z.input<typeof stud
 
 /** Ignores case, spacing, accents and the keyboard's style of apostrophe. */
 export function matchesStudioName(typedName: string, studioName: string): boolean {
-  const normalizeName = (name: string): string =>
-    foldText(name).replace(/\s/g, "")
+  const normalizeName = (name: string): string => foldText(name).replace(/\s/g, "")
   return normalizeName(typedName) === normalizeName(studioName)
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react"
 
 import { FormTextField } from "@/components/form/form-text-field"
+import { useModalForm } from "@/components/form/use-modal-form"
 import { Text } from "@/components/ui/text"
 import { showToast } from "@/components/ui/toast"
 import { EMAIL_INPUT_PROPS, emailFormSchema } from "@/features/session/credentials"
-import { SettingsFormLayout, useSettingsForm } from "@/features/settings/settings-form"
+import { SettingsFormLayout } from "@/features/settings/settings-form"
 import { useServices } from "@/services/services-context"
 
 import { useTeamActions } from "./use-team"
@@ -12,7 +13,7 @@ import { useTeamActions } from "./use-team"
 export function InviteScreen(): ReactNode {
   const { idGenerator } = useServices()
   const { inviteMember } = useTeamActions()
-  const { form, guard, save } = useSettingsForm(emailFormSchema, { email: "" }, async (values) => {
+  const { form, guard, save } = useModalForm(emailFormSchema, { email: "" }, async (values) => {
     await inviteMember(idGenerator.generateRecordId(), values.email)
     showToast("Invitation sent")
   })

@@ -32,8 +32,10 @@ export function useTeamActions(): TeamActions {
   }
 
   return {
-    inviteMember: (id, email) =>
-      applyChange(api.client.POST("/invitations", { body: { id, email } })),
+    async inviteMember(id, email) {
+      await api.client.POST("/invitations", { body: { id, email } })
+      await engine.pullChanges()
+    },
     cancelInvitation(invitationId) {
       const params = { path: { invitation_id: invitationId } }
       return applyChange(api.client.DELETE("/invitations/{invitation_id}", { params }))

@@ -45,7 +45,13 @@ function describeLoss(operation: Operation, dependants: Operation[]): string {
   return sentences.filter(Boolean).join(" ")
 }
 
-function describeOutcome({ kind, title, mayBeApplied, deletePath, clientNotice }: Operation): string {
+function describeOutcome({
+  kind,
+  title,
+  mayBeApplied,
+  deletePath,
+  clientNotice,
+}: Operation): string {
   // Only a create with a `deletePath` can be reversed after its request was sent.
   if (mayBeApplied && !deletePath) {
     return "It may already have reached the server. If it has, discarding doesn't undo it, so check it once you have signal."

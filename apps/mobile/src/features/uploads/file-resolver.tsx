@@ -28,7 +28,10 @@ export function FileResolver({ operation, failure }: ResolverProps): ReactNode {
     ? [{ label: "Replace photo", apply: () => replacePhoto(file) }]
     : [{ label: "Retry", apply: () => recovery.retryOperation(operation.id) }]
   if (isPhoto && !hasOnlyRequiredPhoto(operation)) {
-    remedies.push({ label: "Remove photo", apply: () => recovery.removeFile(operation.id, file.mediaId) })
+    remedies.push({
+      label: "Remove photo",
+      apply: () => recovery.removeFile(operation.id, file.mediaId),
+    })
   }
   const name = isPhoto
     ? `Photo ${index + 1} of ${operation.files.length}`

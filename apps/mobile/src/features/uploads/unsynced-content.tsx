@@ -14,7 +14,9 @@ export function UnsyncedContent({ operation }: { operation: Operation }): ReactN
   const { fileStore, sharing } = useServices()
   const text = operation.fields.note ?? operation.fields.description
   const photos = operation.files.filter(({ displayName }) => !displayName)
-  const sharePhoto = useAction((path: string) => sharing.shareFile(fileStore.getUri(path), "image/jpeg"))
+  const sharePhoto = useAction((path: string) =>
+    sharing.shareFile(fileStore.getUri(path), "image/jpeg"),
+  )
   return (
     <>
       {typeof text === "string" && text !== "" && <Text selectable>{text}</Text>}

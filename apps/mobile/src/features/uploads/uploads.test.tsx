@@ -82,7 +82,9 @@ test("a photo added to a visit that a teammate deleted can be saved elsewhere", 
 
   await pressControl("Save or share photo 1")
 
-  await waitFor(() => expect(phone.sharing.shareFile).toHaveBeenCalledWith(expectedUri, "image/jpeg"))
+  await waitFor(() =>
+    expect(phone.sharing.shareFile).toHaveBeenCalledWith(expectedUri, "image/jpeg"),
+  )
 })
 
 test("discarding an edit that was already sent warns that it may stay", async () => {
