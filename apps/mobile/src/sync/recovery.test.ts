@@ -159,7 +159,7 @@ test("a request whose drawing was deleted can be sent without it", async () => {
   const drawing = await createDrawing(owner, context.project)
   const revision = await createRevision(owner, drawing)
   await owner.sendJson("DELETE", `/drawings/${drawing.id}`)
-  const values = { type: "material", title: "Tiles", revisionId: revision.id }
+  const values = { type: "material", title: "Tiles", description: "", revisionId: revision.id }
   await createApproval(
     workspace,
     context.project.id,
