@@ -72,7 +72,6 @@ def seed_snags(client: ApiClient, projects: dict[str, Json]) -> None:
     for project_name, demos in OPEN_SNAGS_BY_PROJECT.items():
         for demo in demos:
             log_snag(client, projects[project_name], demo, read_photo(demo.photo_name))
-    pin_snags(client)
 
 
 def pin_snags(client: ApiClient) -> None:

@@ -1,12 +1,15 @@
 """The demo studio, created through the public API."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 from dev.api_client import ApiClient, Json
 from dev.mailers import RecordingMailer
 from dev.seed.approvals import seed_approvals
 from dev.seed.demo_media import DEMO_MEDIA_DIRECTORY
 from dev.seed.drawings import seed_drawings
 from dev.seed.fees import seed_fees
-from dev.seed.snags import seed_snags
+from dev.seed.history import backdate_records
+from dev.seed.snags import pin_snags, seed_snags
 from dev.seed.visits import seed_visits
 
 DEMO_EMAIL = "demo@example.com"
@@ -19,13 +22,17 @@ PROJECTS = [
 ]
 
 
-def seed_demo_studio(server_url: str, mailer: RecordingMailer) -> list[Json]:
+def seed_demo_studio(
+    server_url: str, mailer: RecordingMailer, database_url: str | None = None
+) -> list[Json]:
     """Create the demo studio unless it exists, and return its projects."""
     with ApiClient(server_url) as client:
         session = client.sign_in(mailer, DEMO_EMAIL)
         if session["member"] is None:
             create_demo_records(client)
             create_demo_team(client, mailer)
+            if database_url:
+                backdate_records(database_url, client.studio)
         projects: list[Json] = client.get("/projects").json()
         return projects
 
@@ -42,11 +49,11 @@ def create_demo_records(client: ApiClient) -> None:
         )
         for name, client_name, site_address, status in PROJECTS
     }
-    seed_visits(client, projects)
-    seed_drawings(client, projects)
+    with ThreadPoolExecutor() as executor:
+        independent_seeds = (seed_visits, seed_drawings, seed_snags, seed_fees)
+        list(executor.map(lambda seed: seed(client, projects), independent_seeds))
     seed_approvals(client, projects)
-    seed_snags(client, projects)
-    seed_fees(client, projects)
+    pin_snags(client)
 
 
 def create_demo_team(owner: ApiClient, mailer: RecordingMailer) -> None:
