@@ -40,6 +40,10 @@ def test_visit_report_has_the_note_author_and_photos(owner, project, get_visit_r
     assert pdf.list_image_sizes() == [(64, 48), (48, 64)]
 
 
+def test_visit_report_omits_the_email_of_an_author_without_a_name(owner, project, get_visit_report):
+    assert "@" not in get_visit_report(owner.create_visit(project)).text
+
+
 def test_visit_report_omits_snags_by_default(owner, project, add_snag, get_visit_report):
     add_snag(loggedAt="2026-11-03T06:00:00Z")
 

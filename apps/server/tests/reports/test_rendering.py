@@ -88,6 +88,12 @@ def test_second_report_reuses_the_converted_photo(visit, photo_directory, get_vi
     assert get_visit_report(visit).list_image_sizes() == [(64, 48)]
 
 
+def test_snag_photo_is_converted_before_any_report(settings, owner, add_snag):
+    directory = settings.media_directory / owner.studio["id"] / add_snag()["photoIds"][0]
+
+    assert wait_until((directory / "report.jpg").exists)
+
+
 def is_worker_running():
     for process in psutil.Process().children():
         with suppress(psutil.NoSuchProcess):
@@ -104,7 +110,7 @@ def blocked_connection(owner, visit, photo_directory):
         os.mkfifo(path)
     connection = HTTPConnection(owner.base_url.host, owner.base_url.port)
     connection.request("GET", f"/visits/{visit['id']}/report", headers=owner.headers)
-    wait_until(is_worker_running)
+    assert wait_until(is_worker_running)
     yield connection
     connection.close()
 
@@ -112,7 +118,7 @@ def blocked_connection(owner, visit, photo_directory):
 def test_disconnection_stops_the_subprocess(blocked_connection, settings):
     blocked_connection.close()
 
-    wait_until(lambda: not is_worker_running())
+    assert wait_until(lambda: not is_worker_running())
     assert list(settings.media_directory.glob("staging/*/job.json")) == []
 
 
@@ -120,5 +126,5 @@ def test_disconnection_stops_the_subprocess(blocked_connection, settings):
 def test_compilation_holds_no_database_connection(app):
     pool = app.state.context.session_factory.kw["bind"].pool
 
-    wait_until(lambda: pool.checkedout() == 0)
+    assert wait_until(lambda: pool.checkedout() == 0)
     assert is_worker_running()

@@ -12,7 +12,7 @@ from corbel.drawings.models import Drawing, DrawingRevision
 from corbel.fees.models import Milestone
 from corbel.reports.approval_register import list_approvals
 from corbel.reports.fee_statement import ReceivedAmount, list_milestones, list_received_amounts
-from corbel.reports.scope import ProjectScope, get_member_name
+from corbel.reports.scope import ProjectScope
 from corbel.reports.snag_list import list_snags
 from corbel.snags.models import Snag
 from corbel.studios.models import Member
@@ -57,3 +57,7 @@ async def load_records(scope: ProjectScope) -> ProjectRecords:
         milestones=milestones,
         received_amounts=await list_received_amounts(scope, milestones),
     )
+
+
+def get_member_name(member: Member) -> str:
+    return member.display_name or member.email or "A former member"

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, BackgroundTasks, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import FileResponse
 from pydantic import ValidationError
@@ -13,6 +13,7 @@ from corbel.media.responses import build_media_response
 from corbel.media.schemas import MediaRead, MediaUpload
 from corbel.media.storage import VariantWidth
 from corbel.media.upload_form import MULTIPART_OVERHEAD, read_upload_form
+from corbel.reports.photo_cache import cache_snag_photo
 from corbel.schemas import MEGABYTE
 
 MAX_UPLOAD_BODY_SIZE = 200 * MEGABYTE + MULTIPART_OVERHEAD
@@ -33,14 +34,18 @@ def describe_upload_form() -> dict[str, object]:
     max_body_size=MAX_UPLOAD_BODY_SIZE,
     openapi_extra=describe_upload_form(),
 )
-async def upload_media(request: Request, member: CurrentMember, context: Context) -> Media:
+async def upload_media(
+    request: Request, member: CurrentMember, context: Context, background_tasks: BackgroundTasks
+) -> Media:
     # FastAPI reads a declared form parameter before it authenticates, so the form is read here.
     async with read_upload_form(request) as form:
         try:
             upload = MediaUpload.model_validate(dict(form))
         except ValidationError as error:
             raise RequestValidationError(error.errors()) from error
-        return await service.store_upload(context, member, upload)
+        media = await service.store_upload(context, member, upload)
+    background_tasks.add_task(cache_snag_photo, context.media_storage, media)
+    return media
 
 
 @router.get("/{media_id}", response_class=FileResponse)

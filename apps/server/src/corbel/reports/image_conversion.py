@@ -13,7 +13,7 @@ from corbel.reports.job import ImageKind, ImageSource
 
 LONG_EDGES: dict[ImageKind, int] = {"photo": 800, "sheet": 2400, "cover": 1600, "logo": 800}
 # typst holds every decoded image in memory. Above these counts, images shrink to the same total.
-FULL_SIZE_COUNTS: dict[ImageKind, int] = {"photo": 140, "sheet": 6, "cover": 1, "logo": 1}
+FULL_SIZE_COUNTS: dict[ImageKind, int] = {"photo": 100, "sheet": 6, "cover": 1, "logo": 1}
 CACHED_PHOTO_FILE_NAME = "report.jpg"
 JPEG_QUALITY = 78
 THREAD_COUNT = 4
@@ -45,8 +45,10 @@ def convert_image(source: ImageSource, image_count: int, output_path: Path) -> f
     kind, source_path = source["kind"], Path(source["path"])
     long_edge = calculate_long_edge(kind, image_count)
     try:
+        if kind == "photo":
+            source_path = get_cached_photo(source_path, output_path)
         if kind == "photo" and long_edge == LONG_EDGES["photo"]:
-            shutil.copyfile(get_cached_photo(source_path, output_path), output_path)
+            shutil.copyfile(source_path, output_path)
         else:
             write_image(kind, source_path, long_edge, output_path)
     except FileNotFoundError:

@@ -58,8 +58,4 @@ async def load_scope(
     return ProjectScope(session, context.media_storage, studio, project)
 
 
-def get_member_name(member: Member) -> str:
-    return member.display_name or member.email or "A former member"
-
-
 Scope = Annotated[ProjectScope, Depends(load_scope)]

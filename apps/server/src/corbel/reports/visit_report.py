@@ -1,6 +1,6 @@
 from corbel.formatting import format_weekday_date
 from corbel.reports.document import Content, Document, ImageRegistry
-from corbel.reports.scope import ProjectScope, get_member_name
+from corbel.reports.scope import ProjectScope
 from corbel.reports.snag_list import describe_snag, list_snags
 from corbel.studios.models import Member
 from corbel.visits.models import Visit
@@ -8,9 +8,11 @@ from corbel.visits.models import Visit
 
 async def build_visit_report(scope: ProjectScope, visit: Visit, include_snags: bool) -> Document:
     images = ImageRegistry(scope)
+    author = await scope.session.get_one(Member, visit.created_by)
     content: Content = {
         "date": format_weekday_date(visit.date),
-        "author": get_member_name(await scope.session.get_one(Member, visit.created_by)),
+        # Clients receive the report, so a sign-in email is not a fallback.
+        "author": author.display_name or scope.studio.name,
         "note": visit.note.strip(),
         "photos": [images.add_photo(photo_id) for photo_id in visit.photo_ids],
         "snags": await describe_day_snags(scope, images, visit) if include_snags else None,
