@@ -20,6 +20,7 @@ from corbel.database import (
 from corbel.drawings.previews import render_pending_previews
 from corbel.mail.queue import send_queued_mail
 from corbel.media.cleanup import expire_abandoned_uploads, purge_deleted_media
+from corbel.team.invitations import delete_expired_invitation_hashes
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -45,6 +46,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     skip_during_backup(purge_deleted_media): timedelta(seconds=5),
     expire_abandoned_uploads: timedelta(hours=1),
     delete_expired_codes: timedelta(hours=1),
+    delete_expired_invitation_hashes: timedelta(hours=1),
 }
 
 

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from corbel.auth.service import Identity, delete_account, end_membership, lock_membership
 from corbel.database import get_current_time
 from corbel.mail.mailer import Mail
-from corbel.mail.queue import enqueue_mail
+from corbel.mail.queue import cancel_queued_mail, enqueue_mail
 from corbel.projects.service import list_projects
 from corbel.studios.models import Member, Studio
 from corbel.sync.sequencing import lock_studio
@@ -55,6 +55,7 @@ async def erase_personal_details(session: AsyncSession, email: str) -> None:
         member.email = ""
         member.display_name = None
         await session.flush()
+        await cancel_queued_mail(session, member.studio_id, email)
 
 
 def build_confirmation_mail(studio: Studio, email: str) -> Mail:

@@ -4,7 +4,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.context import AppContext
@@ -25,6 +25,13 @@ def enqueue_mail(session: AsyncSession, studio_id: UUID | None, mail: Mail) -> N
             studio_id=studio_id, recipient=mail.recipient, subject=mail.subject, body=mail.body
         )
     )
+
+
+async def cancel_queued_mail(session: AsyncSession, studio_id: UUID, recipient: str) -> None:
+    """Delete the studio's unsent mail to `recipient`, without waiting for a send in progress."""
+    mail_ids = select(QueuedMail.id).filter_by(studio_id=studio_id, recipient=recipient)
+    is_cancelled = QueuedMail.id.in_(mail_ids.with_for_update(skip_locked=True))
+    await session.execute(delete(QueuedMail).where(is_cancelled))
 
 
 async def send_queued_mail(context: AppContext) -> None:

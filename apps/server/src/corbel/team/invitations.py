@@ -5,6 +5,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.auth.service import Identity, lock_membership
+from corbel.context import AppContext
 from corbel.database import get_current_time
 from corbel.errors import ConflictError, RateLimitError
 from corbel.hashing import compute_keyed_hash
@@ -21,6 +22,7 @@ from corbel.team.schemas import InvitationCreate, ReceivedInvitationRead
 
 MAX_DAILY_INVITATIONS_PER_STUDIO = 20
 MAX_DAILY_INVITATIONS_PER_EMAIL = 3
+RATE_LIMIT_WINDOW = timedelta(days=1)
 
 
 async def create_invitation(
@@ -45,10 +47,10 @@ async def create_invitation(
 
 
 async def consume_rate_limit(write: StudioWrite, email_hash: str) -> None:
-    is_in_studio = SentInvitation.studio_id == write.studio.id
-    is_expired = SentInvitation.created_at < get_current_time() - timedelta(days=1)
-    await write.session.execute(delete(SentInvitation).where(is_in_studio, is_expired))
-    query = select(SentInvitation.email_hash).where(is_in_studio)
+    query = select(SentInvitation.email_hash).where(
+        SentInvitation.studio_id == write.studio.id,
+        SentInvitation.created_at >= get_current_time() - RATE_LIMIT_WINDOW,
+    )
     email_hashes = (await write.session.scalars(query)).all()
     if (
         len(email_hashes) >= MAX_DAILY_INVITATIONS_PER_STUDIO
@@ -60,6 +62,12 @@ async def consume_rate_limit(write: StudioWrite, email_hash: str) -> None:
         )
         raise RateLimitError("too_many_invitations", detail)
     write.session.add(SentInvitation(studio_id=write.studio.id, email_hash=email_hash))
+
+
+async def delete_expired_invitation_hashes(context: AppContext) -> None:
+    async with context.session_factory.begin() as session:
+        cutoff = get_current_time() - RATE_LIMIT_WINDOW
+        await session.execute(delete(SentInvitation).where(SentInvitation.created_at < cutoff))
 
 
 def build_invitation_mail(write: StudioWrite, email: str) -> Mail:

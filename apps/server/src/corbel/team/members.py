@@ -2,6 +2,7 @@ from uuid import UUID
 
 from corbel.auth.service import end_membership
 from corbel.errors import ConflictError, ForbiddenError
+from corbel.mail.queue import cancel_queued_mail
 from corbel.studios.models import Member, MemberRole
 from corbel.sync.edits import apply_edit
 from corbel.sync.writes import StudioWrite
@@ -20,7 +21,9 @@ async def remove_member(write: StudioWrite, member_id: UUID) -> None:
     write.require_owner()
     member = await write.get_record(Member, member_id)
     reject_owner_removal(member)
-    await end_membership(write.session, member)
+    if member.is_active:
+        await cancel_queued_mail(write.session, write.studio.id, member.email)
+        await end_membership(write.session, member)
 
 
 def reject_owner_removal(member: Member) -> None:
