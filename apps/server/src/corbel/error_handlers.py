@@ -35,9 +35,13 @@ def build_body_limit_response(scope: Scope) -> JSONResponse:
     return build_error_response(413, "body_too_large", detail)
 
 
+def is_client_page_request(request: Request) -> bool:
+    return request.url.path.startswith("/c/")
+
+
 async def handle_database_error(request: Request, error: Exception) -> Response:
     logger.error("Database operation failed: %s", error.args[0])
-    if request.url.path.startswith("/c/"):
+    if is_client_page_request(request):
         return render_page("service_unavailable.html", 503)
     return build_error_response(503, "database_unavailable", "the database is unavailable")
 
@@ -56,7 +60,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_body_limit_response(request.scope)
 
     @app.exception_handler(RequestValidationError)
-    async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:
+    async def handle_invalid_input(request: Request, error: RequestValidationError) -> Response:
+        if is_client_page_request(request) and request.method == "GET":
+            return render_page("link_inactive.html", 404)
         messages = [
             f"{'.'.join(map(str, item['loc']))[:MAX_LOCATION_LENGTH]}: {item['msg']}"
             for item in error.errors()[:MAX_REPORTED_ERROR_COUNT]
@@ -64,7 +70,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(400, "invalid_input", "; ".join(messages))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        if is_client_page_request(request) and error.status_code == 404:
+            return render_page("link_inactive.html", 404)
         code = HTTPStatus(error.status_code).name.lower()
         response = build_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
@@ -87,5 +95,7 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(507, "server_storage_full", "the server's storage is full")
 
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+        if is_client_page_request(request):
+            return render_page("service_unavailable.html", 500)
         return build_error_response(500, "internal_error", "the request failed; see the server log")

@@ -1,5 +1,6 @@
 """The base of every API schema, and the field types that features share."""
 
+import re
 from datetime import UTC, date, datetime, timedelta
 from typing import Annotated
 
@@ -7,6 +8,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     Field,
     StringConstraints,
@@ -17,6 +19,7 @@ from pydantic.alias_generators import to_camel
 MEGABYTE = 1024 * 1024
 MAX_ITEM_COUNT = 1000
 MAX_UTC_OFFSET = timedelta(hours=14)
+ISO_DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
 
 
 class ApiModel(BaseModel):
@@ -52,6 +55,13 @@ class ErrorRead(ApiModel):
     detail: str
 
 
+def require_iso_format(value: object) -> str:
+    """Refuse what Pydantic would read as a Unix timestamp, such as "20270106"."""
+    if not isinstance(value, str) or not ISO_DATE_PATTERN.match(value.strip()):
+        raise ValueError("date must have the format YYYY-MM-DD")
+    return value.strip()
+
+
 def reject_future_date(value: date) -> date:
     if value > (datetime.now(UTC) + MAX_UTC_OFFSET).date():
         raise ValueError(f"date={value} is in the future in every time zone")
@@ -61,10 +71,18 @@ def reject_future_date(value: date) -> date:
 Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120)]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=120)]
 LongText = Annotated[str, StringConstraints(max_length=4000)]
-CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), lt=date(2200, 1, 1))]
-ElapsedDate = Annotated[date, Field(ge=date(1900, 1, 1)), AfterValidator(reject_future_date)]
+CalendarDate = Annotated[
+    date, Field(ge=date(1900, 1, 1), lt=date(2200, 1, 1)), BeforeValidator(require_iso_format)
+]
+ElapsedDate = Annotated[
+    date,
+    Field(ge=date(1900, 1, 1)),
+    BeforeValidator(require_iso_format),
+    AfterValidator(reject_future_date),
+]
 Instant = Annotated[
     AwareDatetime,
     Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    BeforeValidator(require_iso_format),
     AfterValidator(lambda value: value.astimezone(UTC)),
 ]
