@@ -30,7 +30,7 @@ REFUSED_FILES = {
 
 
 def download_thumbnail(owner, revision):
-    wait_until(lambda: owner.list_records("drawingRevision")[0]["hasPreview"], timeout=60)
+    assert wait_until(lambda: owner.list_records("drawingRevision")[0]["hasPreview"], timeout=60)
     return decode_response_image(owner.get(revision["fileUrl"], params={"width": 400}))
 
 

@@ -96,7 +96,7 @@ def test_drawing_delete_removes_its_page_images(owner, revision, cached_path, ru
     run_job(purge_deleted_media)
 
     assert owner.get(build_page_path(revision)).status_code == 404
-    wait_until(lambda: not cached_path.exists())
+    assert wait_until(lambda: not cached_path.exists())
 
 
 def test_page_needs_the_bearer_token(anonymous, revision):

@@ -4,13 +4,6 @@ from dev.databases import create_temporary_database
 from tests.faults.deployment import Deployment
 
 
-@pytest.fixture(autouse=True)
-def cache_subprocess_bytecode(monkeypatch, cache):
-    """Poetry installs no bytecode, and compiling it is most of each server start."""
-    monkeypatch.delenv("PYTHONDONTWRITEBYTECODE", raising=False)
-    monkeypatch.setenv("PYTHONPYCACHEPREFIX", str(cache.mkdir("bytecode")))
-
-
 @pytest.fixture
 def database_url():
     """A database that the jobs of the other tests' server do not process."""

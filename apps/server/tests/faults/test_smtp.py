@@ -27,6 +27,8 @@ def test_outage_fails_only_sign_in_and_queued_mail_is_sent_after_it(deployment):
     assert get_error(response) == (503, "mail_unavailable")
     assert wait_until(lambda: count_deferred_mail(deployment))
     deployment.start_smtp()
+    with deployment.connect_to_database() as connection:
+        connection.execute("UPDATE queued_mail SET next_attempt_at = now()")
 
     assert "Studio Verandah" in wait_until(lambda: deployment.read_mail(email), timeout=60)
     assert owner.sign_in(deployment, owner.email)
