@@ -42,6 +42,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "media_tombstones",
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["studio_id"],
+            ["studios.id"],
+            name=op.f("fk_media_tombstones_studio_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("studio_id", "media_id", name=op.f("pk_media_tombstones")),
+    )
+    op.create_table(
         "queued_mail",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("studio_id", sa.Uuid(), nullable=True),

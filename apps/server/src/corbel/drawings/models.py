@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from corbel.database import Base, get_current_time
-from corbel.media.schemas import build_remote_url
+from corbel.media.models import build_remote_url
 from corbel.projects.models import ProjectRecord
 from corbel.sync.models import StudioRecord
 

@@ -29,9 +29,11 @@ def split_identity_key(identity_key: str) -> tuple[str, str]:
 
 
 def format_drawing_name(drawing: Drawing) -> str:
-    if drawing.sheet_number in (None, drawing.title):
-        return drawing.title
-    return f"{drawing.sheet_number} {drawing.title}"
+    return join_drawing_name(drawing.sheet_number, drawing.title)
+
+
+def join_drawing_name(sheet_number: str | None, title: str) -> str:
+    return title if sheet_number in (None, title) else f"{sheet_number} {title}"
 
 
 def format_revision_label(label: str) -> str:

@@ -4,7 +4,11 @@ from pydantic import MISSING
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from corbel.approvals.drawing_rules import check_drawing_deletable, withdraw_superseded_approvals
+from corbel.approvals.drawing_rules import (
+    reject_decided_drawing,
+    withdraw_drawing_approvals,
+    withdraw_superseded_approvals,
+)
 from corbel.database import get_current_time
 from corbel.drawings.models import Drawing, DrawingRevision, PreviewTask
 from corbel.drawings.naming import build_identity_key, build_revision_file_name
@@ -51,10 +55,11 @@ async def update_drawing(write: StudioWrite, drawing_id: UUID, body: DrawingUpda
 
 
 async def delete_drawing(write: StudioWrite, drawing_id: UUID) -> None:
-    if await write.is_deleted(drawing_id):
+    if await write.is_deleted(Drawing.__tablename__, drawing_id):
         return
     await write.get_record(Drawing, drawing_id)
-    await check_drawing_deletable(write, drawing_id)
+    await reject_decided_drawing(write, drawing_id)
+    await withdraw_drawing_approvals(write, drawing_id)
     await remove_drawing_pins(write, drawing_id)
     await delete_record(write, Drawing, drawing_id)
 

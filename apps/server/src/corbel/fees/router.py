@@ -12,6 +12,7 @@ from corbel.fees.schemas import (
     PaymentRead,
     PaymentUpdate,
 )
+from corbel.sync.deletion import delete_record
 from corbel.sync.dependencies import Write
 
 router = APIRouter(tags=["fees"])
@@ -29,7 +30,7 @@ async def update_milestone(milestone_id: UUID, body: MilestoneUpdate, write: Wri
 
 @router.delete("/milestones/{milestone_id}", status_code=204)
 async def delete_milestone(milestone_id: UUID, write: Write) -> None:
-    await write.run_once(service.delete_milestone, milestone_id)
+    await write.run_once(delete_record, Milestone, milestone_id)
 
 
 @router.post("/milestones/{milestone_id}/payments", response_model=MilestoneRead)

@@ -47,7 +47,7 @@ async def update_milestone(
     write: StudioWrite, milestone_id: UUID, body: MilestoneUpdate
 ) -> Milestone:
     milestone = await write.get_record(Milestone, milestone_id)
-    payment_sum, latest_payment_date = await summarise_payments(write, milestone_id)
+    payment_sum, latest_payment_date = await summarize_payments(write, milestone_id)
     apply_edit(milestone, body, MilestoneFields)
     if body.received_amount is not MISSING and body.base_amount is MISSING:
         milestone.base_amount = body.received_amount - payment_sum
@@ -58,10 +58,6 @@ async def update_milestone(
         milestone.base_date = body.received_date
     await refresh_totals(write, milestone)
     return milestone
-
-
-async def delete_milestone(write: StudioWrite, milestone_id: UUID) -> None:
-    await delete_record(write, Milestone, milestone_id)
 
 
 async def create_payment(write: StudioWrite, milestone_id: UUID, body: PaymentCreate) -> Milestone:
@@ -89,14 +85,14 @@ async def update_payment(write: StudioWrite, payment_id: UUID, body: PaymentUpda
 
 
 async def delete_payment(write: StudioWrite, payment_id: UUID) -> None:
-    if await write.is_deleted(payment_id):
+    if await write.is_deleted(Payment.__tablename__, payment_id):
         return
     payment = await write.get_record(Payment, payment_id)
     await delete_record(write, Payment, payment_id)
     await refresh_totals(write, await write.get_record(Milestone, payment.milestone_id))
 
 
-async def summarise_payments(write: StudioWrite, milestone_id: UUID) -> tuple[Decimal, date | None]:
+async def summarize_payments(write: StudioWrite, milestone_id: UUID) -> tuple[Decimal, date | None]:
     """Return the sum and the latest date of the milestone's payments."""
     query = select(func.coalesce(func.sum(Payment.amount), 0), func.max(Payment.date))
     result = await write.session.execute(query.where(Payment.milestone_id == milestone_id))
@@ -106,7 +102,7 @@ async def summarise_payments(write: StudioWrite, milestone_id: UUID) -> tuple[De
 
 async def refresh_totals(write: StudioWrite, milestone: Milestone) -> None:
     """Derive the milestone's received amount and date, and refuse a total that is out of range."""
-    payment_sum, latest_payment_date = await summarise_payments(write, milestone.id)
+    payment_sum, latest_payment_date = await summarize_payments(write, milestone.id)
     received_amount = milestone.base_amount + payment_sum
     validate_total("received_amount", received_amount)
     milestone.received_amount = received_amount

@@ -1,11 +1,12 @@
 """Attachment of uploaded media to records."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
 from corbel.errors import ConflictError, InvalidInputError, NotFoundError
-from corbel.media.models import Media, OwnerType
+from corbel.media.models import Media, MediaTombstone, OwnerType
 from corbel.media.schemas import PhotoChanges
 from corbel.sync.writes import StudioWrite
 
@@ -39,12 +40,34 @@ async def apply_photo_changes(
     changes: PhotoChanges,
 ) -> list[UUID]:
     """Attach and delete media as `changes` says, and return the owner's new `photo_ids`."""
-    new_ids = [photo_id for photo_id in changes.add_photo_ids if photo_id not in photo_ids]
+    known_ids = {*photo_ids, *await find_removed_media_ids(write, changes.add_photo_ids)}
+    new_ids = [photo_id for photo_id in changes.add_photo_ids if photo_id not in known_ids]
     all_ids = photo_ids + await attach_media(write, owner_type, owner_id, new_ids)
     removed_ids = set(all_ids) & set(changes.remove_photo_ids)
     if removed_ids:
-        await mark_media_deleted(write, Media.id.in_(removed_ids))
+        await remove_media(write, removed_ids)
     return [photo_id for photo_id in all_ids if photo_id not in removed_ids]
+
+
+def check_photo_limit(photo_ids: list[UUID], max_photo_count: int) -> None:
+    if len(photo_ids) > max_photo_count:
+        detail = f"photo_count={len(photo_ids)} exceeds the limit of {max_photo_count} photos"
+        raise InvalidInputError("too_many_photos", detail)
+
+
+async def remove_media(write: StudioWrite, media_ids: Collection[UUID]) -> None:
+    """Delete media of an owner that remains. Unlike an expired upload, it cannot be sent again."""
+    await mark_media_deleted(write, Media.id.in_(media_ids))
+    write.session.add_all(
+        MediaTombstone(studio_id=write.studio.id, media_id=media_id) for media_id in media_ids
+    )
+
+
+async def find_removed_media_ids(write: StudioWrite, media_ids: list[UUID]) -> set[UUID]:
+    if not media_ids:
+        return set()
+    query = select(MediaTombstone.media_id).filter_by(studio_id=write.studio.id)
+    return set(await write.session.scalars(query.where(MediaTombstone.media_id.in_(media_ids))))
 
 
 async def mark_media_deleted(write: StudioWrite, condition: ColumnElement[bool]) -> None:

@@ -17,6 +17,16 @@ class OwnerType(StrEnum):
     STUDIO_LOGO = "studioLogo"
 
 
+OWNER_TABLE_NAMES = {
+    OwnerType.VISIT: "visits",
+    OwnerType.SNAG_BEFORE: "snags",
+    OwnerType.SNAG_AFTER: "snags",
+    OwnerType.APPROVAL: "approvals",
+    OwnerType.DRAWING_REVISION: "drawing_revisions",
+    OwnerType.STUDIO_LOGO: "studios",
+}
+
+
 class Media(Base):
     """An immutable uploaded file. Its owner can arrive later, so `owner_id` is no foreign key."""
 
@@ -44,3 +54,18 @@ class Media(Base):
 
 
 Index("ix_media_deleted", Media.id, postgresql_where=text("is_deleted"))
+
+
+class MediaTombstone(Base):
+    """The id of a photo or logo that a member removed, kept so that no replay restores it."""
+
+    __tablename__ = "media_tombstones"
+
+    studio_id: Mapped[UUID] = mapped_column(
+        ForeignKey("studios.id", ondelete="CASCADE"), primary_key=True
+    )
+    media_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+def build_remote_url(media_id: UUID) -> str:
+    return f"/media/{media_id}"

@@ -4,12 +4,8 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import Field, computed_field
 
-from corbel.media.models import OwnerType
+from corbel.media.models import OwnerType, build_remote_url
 from corbel.schemas import ApiModel, RequestModel
-
-
-def build_remote_url(media_id: UUID) -> str:
-    return f"/media/{media_id}"
 
 
 class MediaUpload(RequestModel):

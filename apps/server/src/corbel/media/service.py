@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.context import AppContext
 from corbel.errors import ContentTooLargeError, InvalidInputError, NotFoundError
+from corbel.media.attachments import find_removed_media_ids
 from corbel.media.drawing_files import DRAWING_PROCESSOR
-from corbel.media.models import Media, OwnerType
+from corbel.media.models import OWNER_TABLE_NAMES, Media, OwnerType
 from corbel.media.processing import LOGO_PROCESSOR, PHOTO_PROCESSOR, Processor
 from corbel.media.schemas import MediaUpload
 from corbel.media.storage import FULL_SIZE_FILE_NAME, flush_directory
@@ -46,6 +47,9 @@ async def store_upload(context: AppContext, member: Member, upload: MediaUpload)
         async with context.session_factory.begin() as session:
             write = await begin_write(session, member)
             await check_owner(write, media)
+            # A late retry succeeds without being stored, so the rest of its operation still syncs.
+            if await find_removed_media_ids(write, [media.id]):
+                return media
             if existing_media := await find_stored_media(write, media.id):
                 return existing_media
             session.add(media)
@@ -85,7 +89,7 @@ def process_upload(processor: Processor, upload: MediaUpload, output_directory: 
 
 async def check_owner(write: StudioWrite, media: Media) -> None:
     """Refuse an owner that is deleted or in another studio. An unknown owner arrives later."""
-    await write.reject_deleted_id(media.owner_id)
+    await write.reject_deleted_id(OWNER_TABLE_NAMES[media.owner_type], media.owner_id)
     is_foreign_logo = (
         media.owner_type == OwnerType.STUDIO_LOGO and media.owner_id != write.studio.id
     )

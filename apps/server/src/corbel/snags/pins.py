@@ -12,7 +12,7 @@ from corbel.sync.writes import StudioWrite
 
 async def resolve_pin(write: StudioWrite, project_id: UUID, pin: SnagPin | None) -> SnagPin | None:
     """Return `pin`, or None if its page does not exist or is in another project of the studio."""
-    if pin is None or await write.is_deleted(pin.revision_id):
+    if pin is None or await write.is_deleted(DrawingRevision.__tablename__, pin.revision_id):
         return None
     revision = await write.find_record(DrawingRevision, pin.revision_id)
     # A revision that was queued for a deleted project never arrives, and so has no tombstone.

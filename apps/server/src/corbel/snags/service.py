@@ -5,7 +5,7 @@ from pydantic import MISSING
 
 from corbel.database import get_current_time
 from corbel.errors import InvalidInputError
-from corbel.media.attachments import apply_photo_changes, attach_media
+from corbel.media.attachments import apply_photo_changes, attach_media, check_photo_limit
 from corbel.media.models import OwnerType
 from corbel.projects.models import Project
 from corbel.snags.models import MAX_SNAG_PHOTO_COUNT, Snag, SnagCounter, SnagStatus
@@ -96,6 +96,4 @@ def clamp_phone_time(phone_time: datetime | None) -> datetime:
 def validate_photo_count(snag: Snag) -> None:
     if not snag.photo_ids:
         raise InvalidInputError("snag_photo_required", f"snag_id={snag.id} needs a photo")
-    if len(snag.photo_ids) > MAX_SNAG_PHOTO_COUNT:
-        detail = f"snag_id={snag.id} exceeds the limit of {MAX_SNAG_PHOTO_COUNT} photos"
-        raise InvalidInputError("too_many_photos", detail)
+    check_photo_limit(snag.photo_ids, MAX_SNAG_PHOTO_COUNT)

@@ -4,15 +4,22 @@ from uuid import UUID
 from zoneinfo import available_timezones
 
 from babel.numbers import list_currencies
-from pydantic import MISSING, AfterValidator, EmailStr, StringConstraints, computed_field
+from pydantic import (
+    MISSING,
+    AfterValidator,
+    BeforeValidator,
+    EmailStr,
+    StringConstraints,
+    computed_field,
+)
 
-from corbel.media.schemas import build_remote_url
+from corbel.media.models import build_remote_url
 from corbel.schemas import RequestModel
 from corbel.studios.models import MemberRole, Plan
 from corbel.sync.schemas import RecordChange, RecordRead
 
 CURRENCIES = list_currencies()
-TIME_ZONES = available_timezones()
+TIME_ZONES_BY_LOWERCASE_NAME = {name.lower(): name for name in available_timezones()}
 PHONE_PATTERN = re.compile(r"\(?\+?([ ()./-]*[0-9]){5,17}\)?")
 
 
@@ -22,10 +29,10 @@ def validate_currency(currency: str) -> str:
     return currency
 
 
-def validate_time_zone(time_zone: str) -> str:
-    if time_zone not in TIME_ZONES:
+def normalize_time_zone(time_zone: str) -> str:
+    if time_zone.lower() not in TIME_ZONES_BY_LOWERCASE_NAME:
         raise ValueError(f"timeZone={time_zone!r} is not an IANA time zone")
-    return time_zone
+    return TIME_ZONES_BY_LOWERCASE_NAME[time_zone.lower()]
 
 
 def validate_phone(phone: str) -> str:
@@ -34,13 +41,17 @@ def validate_phone(phone: str) -> str:
     return phone
 
 
+def strip_whitespace(value: object) -> object:
+    return value.strip() if isinstance(value, str) else value
+
+
 def normalize_email(email: str) -> str:
     if "=?" in email:
         raise ValueError("email contains an RFC 2047 encoded word, which names another mailbox")
     return email.lower()
 
 
-Email = Annotated[EmailStr, AfterValidator(normalize_email)]
+Email = Annotated[EmailStr, BeforeValidator(strip_whitespace), AfterValidator(normalize_email)]
 Phone = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=40), AfterValidator(validate_phone)
 ]
@@ -53,7 +64,7 @@ Currency = Annotated[
 TimeZone = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=64),
-    AfterValidator(validate_time_zone),
+    AfterValidator(normalize_time_zone),
 ]
 
 

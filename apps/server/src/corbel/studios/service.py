@@ -5,8 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.auth.service import Identity, lock_membership
 from corbel.errors import ConflictError, NotFoundError
-from corbel.media.attachments import attach_media, mark_media_deleted
-from corbel.media.models import Media, OwnerType
+from corbel.media.attachments import attach_media, find_removed_media_ids, remove_media
+from corbel.media.models import OwnerType
 from corbel.studios.models import Member, MemberRole, Studio
 from corbel.studios.schemas import StudioCreate, StudioFields, StudioUpdate
 from corbel.sync.edits import apply_edit
@@ -56,6 +56,9 @@ async def set_logo(write: StudioWrite, logo_id: UUID | None) -> None:
     if logo_id == write.studio.logo_id:
         return
     if logo_id is not None:
+        if await find_removed_media_ids(write, [logo_id]):
+            return
         await attach_media(write, OwnerType.STUDIO_LOGO, write.studio.id, [logo_id])
-    await mark_media_deleted(write, Media.id == write.studio.logo_id)
+    if write.studio.logo_id is not None:
+        await remove_media(write, [write.studio.logo_id])
     write.studio.logo_id = logo_id

@@ -69,7 +69,7 @@ class StudioWrite:
         """Return the record, or None for an unused id. A deleted or foreign id raises."""
         record = await self.session.get(model, record_id)
         if record is None:
-            await self.reject_deleted_id(record_id)
+            await self.reject_deleted_id(model.__tablename__, record_id)
         elif record.studio_id != self.studio.id:
             raise build_not_found_error(model, record_id)
         return record
@@ -80,9 +80,9 @@ class StudioWrite:
             raise build_not_found_error(model, record_id)
         return record
 
-    async def is_deleted(self, record_id: UUID) -> bool:
-        query = select(Tombstone).filter_by(studio_id=self.studio.id, record_id=record_id)
-        return await self.session.scalar(query) is not None
+    async def is_deleted(self, table_name: str, record_id: UUID) -> bool:
+        primary_key = (self.studio.id, record_id, table_name)
+        return await self.session.get(Tombstone, primary_key) is not None
 
     async def is_foreign_id(self, record_id: UUID) -> bool:
         """Return whether a record of any type has `record_id` in another studio."""
@@ -93,8 +93,8 @@ class StudioWrite:
         ]
         return bool(await self.session.scalar(select(or_(*conditions))))
 
-    async def reject_deleted_id(self, record_id: UUID) -> None:
-        if await self.is_deleted(record_id):
+    async def reject_deleted_id(self, table_name: str, record_id: UUID) -> None:
+        if await self.is_deleted(table_name, record_id):
             raise ConflictError("record_deleted", f"id={record_id} was deleted")
 
     def require_owner(self) -> None:

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from corbel.database import get_current_time
 from corbel.errors import InvalidInputError
-from corbel.media.attachments import apply_photo_changes, attach_media
+from corbel.media.attachments import apply_photo_changes, attach_media, check_photo_limit
 from corbel.media.models import OwnerType
 from corbel.projects.models import Project
 from corbel.sync.deletion import delete_record
@@ -53,7 +53,7 @@ async def update_visit(write: StudioWrite, visit_id: UUID, body: VisitUpdate) ->
 
 
 async def delete_visit(write: StudioWrite, visit_id: UUID) -> None:
-    if await write.is_deleted(visit_id):
+    if await write.is_deleted(Visit.__tablename__, visit_id):
         return
     visit = await write.get_record(Visit, visit_id)
     await delete_record(write, Visit, visit_id)
@@ -61,11 +61,8 @@ async def delete_visit(write: StudioWrite, visit_id: UUID) -> None:
 
 
 def validate_content(visit: Visit) -> None:
-    photo_count = len(visit.photo_ids)
-    if photo_count > MAX_VISIT_PHOTO_COUNT:
-        detail = f"photo_count={photo_count} exceeds the limit of {MAX_VISIT_PHOTO_COUNT} photos"
-        raise InvalidInputError("too_many_photos", detail)
-    if photo_count == 0 and not visit.note.strip():
+    check_photo_limit(visit.photo_ids, MAX_VISIT_PHOTO_COUNT)
+    if not visit.photo_ids and not visit.note.strip():
         raise InvalidInputError("empty_visit", f"visit_id={visit.id} needs a photo or a note")
 
 
