@@ -38,7 +38,7 @@ def serve_demo(settings: Settings, host: str, port: int) -> None:
         expose_headers=["*"],
     )
     with run_server(app, port, host) as server_url:
-        projects = seed_demo_studio(server_url, settings.database_url, mailer)
+        projects = seed_demo_studio(server_url, mailer, settings.database_url)
         mailer.is_printing = True
         print(f"API: {settings.public_url}")
         if projects:
