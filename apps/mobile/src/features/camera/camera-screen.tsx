@@ -125,6 +125,7 @@ export function CameraScreen({ route: { params }, navigation }: ScreenProps<"Cam
           <SnagSheet
             key={snagProjectId}
             projectId={snagProjectId}
+            isInOtherProject={snagProjectId !== project?.id}
             onSaved={() => setSavedSnagCount((count) => count + 1)}
           />
         )}

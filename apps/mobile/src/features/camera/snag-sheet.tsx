@@ -28,11 +28,13 @@ const lastUsedSchema = snagFormSchema.omit({ description: true })
 
 interface Props {
   projectId: string
+  /** True for a restored snag whose project is not the one that the camera shows. */
+  isInOtherProject: boolean
   onSaved: () => void
 }
 
 /** Completes a snag that was photographed in Snag mode. Render it while its draft has a photo. */
-export function SnagSheet({ projectId, onSaved }: Props): ReactNode {
+export function SnagSheet({ projectId, isInOtherProject, onSaved }: Props): ReactNode {
   const { form, photos, save, discardDraft } = useSnagSheet(projectId, onSaved)
   const suggestions = useSnagSuggestions(projectId)
   const project = useRecord("project", projectId)
@@ -46,7 +48,7 @@ export function SnagSheet({ projectId, onSaved }: Props): ReactNode {
 
   return (
     <>
-      <Sheet title="New snag" onClose={() => setDialog("discard")}>
+      <Sheet title={isInOtherProject && project ? `New snag in ${project.name}` : "New snag"} onClose={() => setDialog("discard")}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           className="-mx-4"

@@ -21,7 +21,7 @@ interface CameraState {
   access: "requesting" | "granted" | "denied"
   /** Only Quick visit offers the project and the modes. */
   isQuickVisit: boolean
-  /** Undefined outside Quick visit, and if the chosen project has been deleted. */
+  /** Undefined outside Quick visit, and if no existing project is chosen. */
   project: LocalRecord<"project"> | undefined
   mode: CameraMode
   /** The photos in the form's draft. */

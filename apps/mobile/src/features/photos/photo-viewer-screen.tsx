@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { type ReactNode, useRef, useState } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit"
 
@@ -86,16 +86,21 @@ export function PhotoViewerScreen({ route }: ScreenProps<"PhotoViewer">): ReactN
 
 /** Takes the photo's own shape, so that panning stops at its edges. */
 function FittedPhoto({ photoId, viewport }: { photoId: string; viewport: Size }): ReactNode {
-  const [aspectRatio, setAspectRatio] = useState(viewport.width / viewport.height)
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null)
+  const viewportRatio = viewport.width / viewport.height
+  const size = fitContainer(aspectRatio ?? viewportRatio, viewport)
   return (
-    <View style={fitContainer(aspectRatio, viewport)}>
+    <View collapsable={false} style={{ ...size, opacity: aspectRatio === null ? 0 : 1 }}>
       <MediaImage
         mediaId={photoId}
         label="Photo"
-        contentFit="contain"
-        allowDownscaling={false}
+        // Android crashes on drawing a bitmap over 100 MB, such as a scanned sheet. With "fill" it
+        // downscales only to that limit, whereas iOS would downscale to the unzoomed view.
+        contentFit="fill"
+        allowDownscaling={Platform.OS === "android"}
         className="flex-1 bg-background"
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        onUnavailable={() => setAspectRatio(viewportRatio)}
       />
     </View>
   )

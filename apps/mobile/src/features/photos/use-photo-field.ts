@@ -44,6 +44,11 @@ export function usePhotoField({
   const photoIds = [...new Set([...savedPhotoIds, ...files.map(({ mediaId }) => mediaId)])]
   const destination = { draftName, ownerType, maxPhotoCount, savedPhotoCount: savedPhotoIds.length }
   const picker = usePhotoPicker(destination)
+  // The camera screen, or this form before it was reopened, can also have started a pick.
+  const hasPendingPick = useStore(
+    workspace.drafts.store,
+    (state) => state.drafts[draftName]?.pendingPick !== undefined,
+  )
   const isCompressing = useBackgroundCompression(draftName, files)
   const captureDate = files[0]?.captureDate ?? null
   const sameDateCount = files.filter((file) => file.captureDate === captureDate).length
@@ -66,7 +71,7 @@ export function usePhotoField({
     photoIds,
     maxPhotoCount,
     captureDate: sameDateCount === photoIds.length ? captureDate : null,
-    isAdding: picker.isPending || isCompressing,
+    isAdding: picker.isPending || hasPendingPick || isCompressing,
     isCameraDenied: camera.isDenied,
     errorMessage: picker.errorMessage,
     addPhotos: (source) =>

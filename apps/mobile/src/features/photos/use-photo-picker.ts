@@ -18,7 +18,6 @@ export function usePhotoPicker(destination: PhotoDestination): Action<PhotoSourc
   const { draftName, ownerType } = destination
 
   async function pickPhotos(source: PhotoSource, maxCount: number): Promise<PickedPhoto[]> {
-    await drafts.updateDraft(draftName, { pendingPick: { ownerType, maxCount } })
     try {
       return await (source === "camera"
         ? photoPicker.takePhoto()
@@ -27,17 +26,26 @@ export function usePhotoPicker(destination: PhotoDestination): Action<PhotoSourc
       throw new UserFacingError(`The ${source} didn't return a readable photo. Try again.`, {
         cause,
       })
-    } finally {
-      await drafts.updateDraft(draftName, { pendingPick: undefined }).catch(ignoreStorageError)
     }
   }
 
   return useAction(async (source: PhotoSource) => {
     const maxCount = requireCapacity(workspace, destination)
-    const photos = await pickPhotos(source, maxCount)
-    if (source === "gallery")
-      await importPhotos(workspace, imageCompressor, { draftName, ownerType, maxCount }, photos)
-    else if (photos[0])
-      await appendDraftPhoto(workspace, destination, photos[0].uri, { isUncompressed: true })
+    const draftWrite = drafts.updateDraft(draftName, { pendingPick: { ownerType, maxCount } })
+    const draftId = drafts.getDraft(draftName).id
+    // iOS closes its picker before it has loaded the photos, so the draft can be discarded meanwhile.
+    const isDraftCurrent = (): boolean => drafts.findDraft(draftName)?.id === draftId
+    try {
+      await draftWrite
+      const photos = await pickPhotos(source, maxCount)
+      if (!isDraftCurrent()) return
+      if (source === "gallery")
+        await importPhotos(workspace, imageCompressor, { draftName, ownerType, maxCount }, photos)
+      else if (photos[0])
+        await appendDraftPhoto(workspace, destination, photos[0].uri, { isUncompressed: true })
+    } finally {
+      if (isDraftCurrent())
+        await drafts.updateDraft(draftName, { pendingPick: undefined }).catch(ignoreStorageError)
+    }
   })
 }

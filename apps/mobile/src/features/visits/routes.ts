@@ -7,8 +7,12 @@ import { VisitScreen } from "./visit-screen"
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** `openProjectId` is the project on screen when Quick visit was opened. */
-      QuickVisit: { openProjectId?: string }
+      QuickVisit: {
+        /** The project on screen when Quick visit was opened. */
+        openProjectId?: string
+        /** True if the user asked for the unfinished visit instead of a new one. */
+        isResuming?: boolean
+      }
       Visit: { visitId: string }
       EditVisit: { visitId: string }
     }

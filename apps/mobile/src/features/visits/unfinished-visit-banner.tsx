@@ -16,7 +16,7 @@ export function UnfinishedVisitBanner(): ReactNode {
     <Banner
       glyph={Pencil}
       message="Continue your unfinished visit"
-      onPress={() => navigation.navigate("QuickVisit", {})}
+      onPress={() => navigation.navigate("QuickVisit", { isResuming: true })}
     />
   )
 }

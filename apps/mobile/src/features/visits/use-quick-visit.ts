@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { useEffect } from "react"
+import { useEffect, useState } from "react"
 import { type UseFormReturn, useWatch } from "react-hook-form"
 
 import { type LeaveGuard, useLeaveGuard } from "@/components/form/leave-guard"
@@ -10,7 +10,6 @@ import { type ProjectSummary, useProjectSummaries } from "@/features/projects/pr
 import { useDraftForm } from "@/features/workspace/use-draft-form"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { getToday } from "@/lib/dates"
-import { UserFacingError } from "@/lib/errors"
 import { type Action, useAction } from "@/lib/use-action"
 import { useServices } from "@/services/services-context"
 
@@ -25,11 +24,13 @@ import {
 } from "./visit-rules"
 import { createVisit } from "./visit-writes"
 
-interface QuickVisit {
+export interface QuickVisit {
   form: UseFormReturn<VisitFormValues>
   photos: PhotoFieldState
-  /** Undefined if the chosen project has been deleted. */
+  /** Undefined if no project is chosen, or the chosen one has been deleted. */
   project: ProjectSummary | undefined
+  /** True if the form opened with the photos or note of an unfinished visit. */
+  isRestored: boolean
   /** True if the app was killed while the camera's snag sheet was open. */
   hasUnsavedSnag: boolean
   guard: LeaveGuard
@@ -43,6 +44,7 @@ export function useQuickVisit(filing: Filing): QuickVisit {
   const workspace = useWorkspace()
   const { drafts } = workspace
   const snagProjectId = useUnsavedSnagProjectId()
+  const [isRestored] = useState(() => hasVisitContent(drafts.findDraft(QUICK_VISIT_DRAFT)))
   const { form, hasContent } = useDraftForm({
     draftName: QUICK_VISIT_DRAFT,
     schema: visitFormSchema,
@@ -77,19 +79,19 @@ export function useQuickVisit(filing: Filing): QuickVisit {
   )
 
   async function saveAndLeave(values: VisitFormValues): Promise<void> {
-    if (!project) throw new UserFacingError("That project was deleted. Choose another one.")
     const draft = drafts.getDraft(QUICK_VISIT_DRAFT)
     checkVisitContent(values.note, draft.files.length)
     await createVisit(workspace, values, draft)
     haptics.confirmSave()
     guard.allowLeaving()
-    navigation.dispatch(buildShowProjectAction(project.id))
+    navigation.dispatch(buildShowProjectAction(values.projectId))
   }
 
   return {
     form,
     photos,
     project,
+    isRestored,
     hasUnsavedSnag: snagProjectId !== undefined,
     guard,
     save: useAction(() => form.handleSubmit(saveAndLeave)()),

@@ -7,6 +7,7 @@ import { useStore } from "zustand"
 import type { Draft } from "@/sync/drafts"
 import { ignoreStorageError } from "@/sync/member-storage"
 
+import { removeOrphanedDrafts } from "./orphaned-drafts"
 import { useWorkspace } from "./workspace-context"
 
 interface Options<Input extends FieldValues, Output> {
@@ -39,9 +40,10 @@ export function useDraftForm<Input extends FieldValues, Output>({
   initialValues,
   shouldKeepDraft = hasChanges,
 }: Options<Input, Output>): DraftForm<Input, Output> {
-  const { drafts } = useWorkspace()
+  const workspace = useWorkspace()
+  const { drafts } = workspace
   const isKept = (draft: Draft | undefined): boolean =>
-    draft !== undefined && shouldKeepDraft(draft)
+    draft !== undefined && (draft.pendingPick !== undefined || shouldKeepDraft(draft))
   const hasContent = useStore(drafts.store, (state) => isKept(state.drafts[draftName]))
   const [start] = useState(() => {
     const draft = hasContent ? drafts.findDraft(draftName) : undefined
@@ -76,6 +78,10 @@ export function useDraftForm<Input extends FieldValues, Output>({
       removeEmptyDraft()
     }
   }, [subscribe, drafts, draftName, start])
+
+  useEffect(() => {
+    void removeOrphanedDrafts(workspace, draftName).catch(ignoreStorageError)
+  }, [workspace, draftName])
 
   return { form, originalValues: start.originalValues, hasContent }
 }
