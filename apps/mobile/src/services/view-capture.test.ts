@@ -15,14 +15,17 @@ test.each(["/cache/view.jpg", "file:///cache/view.jpg"])(
   },
 )
 
-test("a large view is rendered in context, and is not rescaled", async () => {
+test.each([
+  ["captureView", 0.9],
+  ["captureLargeView", 1],
+])("%s renders in context at quality %d, without rescaling", async (methodName, quality) => {
   captureRef.mockResolvedValue("/cache/view.jpg")
 
-  await deviceViewCapture.captureLargeView(VIEW_REF)
+  await deviceViewCapture[methodName](VIEW_REF)
 
   expect(captureRef).toHaveBeenLastCalledWith(VIEW_REF, {
     format: "jpg",
-    quality: 1,
+    quality,
     useRenderInContext: true,
   })
 })

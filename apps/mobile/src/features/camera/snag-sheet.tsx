@@ -48,7 +48,10 @@ export function SnagSheet({ projectId, isInOtherProject, onSaved }: Props): Reac
 
   return (
     <>
-      <Sheet title={isInOtherProject && project ? `New snag in ${project.name}` : "New snag"} onClose={() => setDialog("discard")}>
+      <Sheet
+        title={isInOtherProject && project ? `New snag in ${project.name}` : "New snag"}
+        onClose={() => setDialog("discard")}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           className="-mx-4"

@@ -16,7 +16,7 @@ import { useRefresh } from "@/features/workspace/use-sync-status"
 import { formatCount } from "@/lib/text"
 
 import { DrawingRow } from "./drawing-row"
-import { filterDrawings, formatDrawingCounts } from "./drawing-rules"
+import { filterDrawings, formatDrawingCounts, isListed } from "./drawing-rules"
 import { SHEET_ILLUSTRATION } from "./revision-thumbnail"
 import { useDrawings } from "./use-drawings"
 import { usePickDrawings, useSetValues } from "./use-set-draft"
@@ -25,7 +25,8 @@ const MAX_DRAWINGS_WITHOUT_SEARCH = 8
 
 export function DrawingsTab({ projectId }: { projectId: string }): ReactNode {
   const navigation = useNavigation()
-  const drawings = useDrawings(projectId)
+  const allDrawings = useDrawings(projectId)
+  const drawings = useMemo(() => allDrawings.filter(isListed), [allDrawings])
   const pick = usePickDrawings({ projectId })
   const unissuedCount = useSetValues(projectId).entries.length
   const [query, setQuery] = useState("")

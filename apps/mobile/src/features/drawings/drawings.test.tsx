@@ -209,3 +209,20 @@ test("a PDF that has not synced opens offline", async () => {
   await waitFor(() => expect(phone.launcher.openFile).toHaveBeenCalled())
   expect(fs.readFileSync(phone.launcher.openFile.mock.calls[0][0]).equals(PDF_CONTENT)).toBe(true)
 })
+
+test("discarding a refused first revision leaves no row", async () => {
+  const { phone } = await openDrawings()
+  await pickDocuments(phone, [createDocument(phone, "A-102 Roof Plan.pdf", "%PDF-1.7 truncated")])
+  await pressControl("Issue sheet")
+  await screen.findByText("Failed")
+  await pressControl(/Roof Plan/)
+
+  await pressControl("Discard")
+  await screen.findByText("Keep it")
+  await pressControl("Discard")
+  await screen.findByText(/has no file yet/)
+  await pressControl("Back")
+
+  await screen.findByText(/^1 drawing\b/)
+  expect(screen.queryByText(/Roof Plan/)).toBeNull()
+})

@@ -14,6 +14,7 @@ import {
   drawingNameSchema,
   type DrawingNameValues,
   findDrawingByName,
+  isListed,
 } from "./drawing-rules"
 import { renameDrawing } from "./drawing-writes"
 import { useDrawings } from "./use-drawings"
@@ -38,8 +39,12 @@ export function useRenameForm(drawing: Drawing): RenameForm {
   const guard = useLeaveGuard(form.formState.isDirty)
 
   async function saveAndLeave(values: DrawingNameValues): Promise<void> {
-    if (findDrawingByName(drawings, values, original.id)) {
-      return form.setError("title", { message: getErrorMessage("drawing_exists") })
+    const duplicate = findDrawingByName(drawings, values, original.id)
+    if (duplicate) {
+      const message = isListed(duplicate)
+        ? getErrorMessage("drawing_exists")
+        : "An unfinished upload has this name. Upload the sheet under that name instead."
+      return form.setError("title", { message })
     }
     await renameDrawing(workspace, original, values)
     haptics.confirmSave()

@@ -1,4 +1,3 @@
-import Send from "lucide-react-native/icons/send"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 
@@ -6,15 +5,16 @@ import { ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Text } from "@/components/ui/text"
-import type { Action } from "@/lib/use-action"
 
+import { SendButton } from "./send-button"
 import { isOpen, type Snag } from "./snag-rules"
+import type { ContractorShare } from "./use-contractor-share"
 import type { SnagStatusControls } from "./use-snag-status"
 
 interface Props {
   snag: Snag
   controls: SnagStatusControls
-  send: Action<"image">
+  send: ContractorShare["send"]
 }
 
 export function SnagActions({ snag, controls, send }: Props): ReactNode {
@@ -32,14 +32,7 @@ export function SnagActions({ snag, controls, send }: Props): ReactNode {
         </Text>
       )}
       <View className="flex-row gap-2">
-        <Button
-          label="Send to contractor"
-          glyph={Send}
-          variant={needsAfterPhoto ? "primary" : "secondary"}
-          className="shrink grow-[2] px-2"
-          isBusy={send.isPending}
-          onPress={() => send.run("image")}
-        />
+        <SendButton photoIds={snag.photoIds} isPrimary={needsAfterPhoto} send={send} />
         {isOpen(snag) || hasAfterPhoto ? (
           <Button
             // A teammate can close the snag while this phone holds unsaved after photos.

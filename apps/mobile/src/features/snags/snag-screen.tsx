@@ -33,7 +33,7 @@ function SnagContent({ snag }: { snag: Snag }): ReactNode {
   return (
     <Screen>
       <ScreenHeader leading="back" title={formatSnagTitle(snag)} subtitle={project?.name}>
-        <SnagMenu snag={snag} onSendText={() => send.run("text")} />
+        <SnagMenu snag={snag} onSendText={() => send.run(null)} />
       </ScreenHeader>
       <SyncBanner recordId={snag.id} className="mx-4 mb-3" />
       <View className="flex-1">

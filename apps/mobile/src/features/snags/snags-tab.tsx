@@ -3,7 +3,7 @@ import Pencil from "lucide-react-native/icons/pencil"
 import Plus from "lucide-react-native/icons/plus"
 import Share from "lucide-react-native/icons/share"
 import { type ReactNode, useMemo, useState } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
 import { ScreenList } from "@/components/layout/screen-list"
 import { Banner } from "@/components/ui/banner"
@@ -13,6 +13,7 @@ import { AfterFirstDownload } from "@/features/workspace/first-download"
 import { useDraft } from "@/features/workspace/use-draft-form"
 import { useProjectRecords } from "@/features/workspace/use-records"
 import { useRefresh } from "@/features/workspace/use-sync-status"
+import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 
 import { SnagFilterBar } from "./snag-filter-bar"
 import { DEFAULT_FILTERS, filterSnags } from "./snag-filters"
@@ -22,12 +23,9 @@ import { SnagRow } from "./snag-row"
 import { isOpen } from "./snag-rules"
 import { SnagsEmptyState } from "./snags-empty-state"
 
-/** Below this width, the full label of New snag does not fit beside the status chips. */
-const MIN_FULL_LABEL_WIDTH = 375
-
 export function SnagsTab({ projectId }: { projectId: string }): ReactNode {
   const navigation = useNavigation()
-  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH
+  const isNarrow = useIsNarrowScreen()
   const snags = useProjectRecords("snag", projectId)
   const [filters, setFilters] = useState(DEFAULT_FILTERS)
   const matches = useMemo(() => filterSnags(snags, filters), [snags, filters])

@@ -200,6 +200,24 @@ test("Send to contractor shares text when no size of the photo is on the phone",
   await waitFor(() => expect(phone.sharing.shareText).toHaveBeenCalledWith(CONTRACTOR_TEXT))
 })
 
+test("Send to contractor asks which of several photos to send", async () => {
+  const photoIds = []
+  await openSnagsTab(async ({ owner, project }) => {
+    const id = randomUUID()
+    photoIds.push(await owner.uploadMedia("snagBefore", id))
+    photoIds.push(await owner.uploadMedia("snagBefore", id))
+    await createServerSnag(owner, project, { id, photoIds, description: "Loose handrail" })
+  })
+  await pressControl(/Loose handrail/)
+
+  await pressControl("Send to contractor")
+  await pressControl("Photo 2", "radio")
+
+  const options = { includeHiddenElements: true }
+  const cardPhoto = await screen.findByLabelText("Photo for the contractor", options)
+  expect(cardPhoto).toHaveProp("recyclingKey", photoIds[1])
+})
+
 test("the details can be sent as text", async () => {
   const { phone } = await openSnag()
 
@@ -226,14 +244,13 @@ test("the project card counts open snags", async () => {
   expect(await screen.findByText("1 open snag")).toBeOnTheScreen()
 })
 
-test("handing over warns about open snags, and leads to them after asking about the edits", async () => {
+test("handing over warns about open snags, and leads to them", async () => {
   await openSnagsTab()
   await pressControl("Visits", "tab")
   await chooseHandedOver()
   await screen.findByText(/^1 snag is still open/)
 
   await pressControl("View open snags")
-  await pressControl("Discard")
 
   expect(await screen.findByText(/Cracked floor tile/)).toBeOnTheScreen()
 })

@@ -13,8 +13,9 @@ import type { Snag } from "./snag-rules"
 
 const PHOTO_TIMEOUT_MS = 10_000
 
-interface ContractorShare {
-  send: Action<"image" | "text">
+export interface ContractorShare {
+  /** Takes the id of the photo to send, or null to send only text. */
+  send: Action<string | null>
   /** Set while `ContractorCard` must be rendered for its capture. */
   cardProps: ContractorCardProps | null
 }
@@ -50,10 +51,9 @@ export function useContractorShare(snag: Snag): ContractorShare {
     }
   }
 
-  const send = useAction(async (format: "image" | "text") => {
-    const [photoId] = snag.photoIds
+  const send = useAction(async (photoId: string | null) => {
     try {
-      if (format === "image" && photoId) await sendImage(photoId)
+      if (photoId) await sendImage(photoId)
       else await sharing.shareText(formatMessageText(message))
     } catch (cause) {
       throw new UserFacingError("The share sheet didn't open. Try again.", { cause })

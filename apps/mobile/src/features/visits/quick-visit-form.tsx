@@ -74,7 +74,11 @@ export function QuickVisitForm({ filing, onReset, ...params }: Props): ReactNode
         <VisitFields control={form.control} photos={photos} />
       </FormBody>
       {overlay === "unfinishedVisit" && (
-        <UnfinishedVisitDialog visit={visit} onDiscarded={onReset} onClose={() => setOverlay(null)} />
+        <UnfinishedVisitDialog
+          visit={visit}
+          onDiscarded={onReset}
+          onClose={() => setOverlay(null)}
+        />
       )}
       {overlay === "projectMismatch" && (
         <ProjectSheet
@@ -83,7 +87,9 @@ export function QuickVisitForm({ filing, onReset, ...params }: Props): ReactNode
           onClose={closeMismatchSheet}
         />
       )}
-      {overlay === "allProjects" && <ProjectSheet {...sheetProps} onClose={() => setOverlay(null)} />}
+      {overlay === "allProjects" && (
+        <ProjectSheet {...sheetProps} onClose={() => setOverlay(null)} />
+      )}
       <LeaveDialog
         guard={guard}
         title="Leave this visit?"

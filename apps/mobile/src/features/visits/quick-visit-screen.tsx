@@ -29,7 +29,12 @@ export function QuickVisitScreen({ route, navigation }: ScreenProps<"QuickVisit"
     <Screen>
       <ScreenHeader leading="close" title="Quick visit" />
       {filing && !lastOpenedProject.isLoading && (
-        <QuickVisitForm key={resetCount} filing={filing} onReset={() => setResetCount(resetCount + 1)} {...route.params} />
+        <QuickVisitForm
+          key={resetCount}
+          filing={filing}
+          onReset={() => setResetCount(resetCount + 1)}
+          {...route.params}
+        />
       )}
       {!filing && (
         <ScrollView contentContainerClassName="grow px-4 pb-24">

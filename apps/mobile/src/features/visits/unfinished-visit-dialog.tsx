@@ -20,7 +20,9 @@ export function UnfinishedVisitDialog({ visit, onDiscarded, onClose }: Props): R
   const content = [photoCount > 0 && formatCount(photoCount, "photo"), note !== "" && "a note"]
   return (
     <ConfirmDialog
-      title={project ? `Finish your visit to ${project.name} first` : "Finish your last visit first"}
+      title={
+        project ? `Finish your visit to ${project.name} first` : "Finish your last visit first"
+      }
       message={`It's dated ${formatShortDate(date)}, has ${content.filter(Boolean).join(" and ")}, and isn't saved yet. Save it before you log a new visit.`}
       confirmLabel="Discard it"
       cancelLabel="Continue that visit"

@@ -8,6 +8,7 @@ import {
   pressControl,
   setUpStudio,
 } from "@tests/app-driver"
+import { createDeferred } from "@tests/wait"
 
 /** Automatic filing chooses Hill Street Café. The returned `project` is Courtyard House. */
 async function launchWithTwoProjects() {
@@ -69,8 +70,8 @@ test("an earlier day's draft can be discarded for an empty form", async () => {
 
 test("photos that a picker returns after a discard do not join the next visit", async () => {
   const { phone } = await launchWithTwoProjects()
-  let resolvePick
-  phone.photoPicker.pickPhotos.mockReturnValueOnce(new Promise((resolve) => (resolvePick = resolve)))
+  const pick = createDeferred()
+  phone.photoPicker.pickPhotos.mockReturnValueOnce(pick.promise)
   await pressControl("Quick visit")
   await pressControl("Gallery")
   await waitFor(() => expect(phone.photoPicker.pickPhotos).toHaveBeenCalled())
@@ -78,7 +79,7 @@ test("photos that a picker returns after a discard do not join the next visit", 
   await pressControl("Quick visit")
   await screen.findByLabelText("Note")
 
-  await act(async () => resolvePick(phone.createPhotos(2)))
+  await act(async () => pick.resolve(phone.createPhotos(2)))
 
   expect(phone.imageCompressor.compressPhoto).not.toHaveBeenCalled()
 })
