@@ -104,6 +104,6 @@ export function listApprovalStatuses(
  * False for a drawing whose only revision was discarded. It is not deleted, because a teammate can
  * have issued a revision that this phone has not pulled. The next upload with its name reuses it.
  */
-export function isListed({ drawing, revisions }: DrawingSummary): boolean {
-  return revisions.length > 0 || drawing.syncState !== "synced"
+export function isListed({ revisions, syncState }: DrawingSummary): boolean {
+  return revisions.length > 0 || syncState !== "synced"
 }

@@ -41,6 +41,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<"PhotoViewer">): ReactN
           subtitle={title}
         />
         <View
+          testID="photo-viewport"
           className="flex-1 overflow-hidden"
           onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
         >

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 import { PHOTO_PATH, readClientPage } from "@testing/studio-client"
 import {
   addGalleryPhotos,
@@ -10,6 +10,7 @@ import {
   pressControl,
   setUpStudio,
 } from "@tests/app-driver"
+import { Platform } from "react-native"
 
 async function openVisit() {
   const studio = await setUpStudio()
@@ -123,4 +124,16 @@ test("a photo opens in the viewer", async () => {
   await pressControl("Photo 2 of 2")
 
   expect(await screen.findByRole("heading", { name: "2 of 2" })).toBeOnTheScreen()
+})
+
+test("the viewer downscales a photo only to Android's bitmap limit", async () => {
+  await openVisit()
+  await pressControl("Photo 1 of 2")
+
+  fireEvent(await screen.findByTestId("photo-viewport"), "layout", {
+    nativeEvent: { layout: { width: 400, height: 600 } },
+  })
+
+  const [{ props }] = await screen.findAllByLabelText("Photo")
+  expect(props).toMatchObject({ contentFit: "fill", allowDownscaling: Platform.OS === "android" })
 })
