@@ -1,8 +1,9 @@
 import { execFileSync } from "node:child_process"
 import { once } from "node:events"
-import { createServer, type RequestListener, type Server } from "node:http"
+import { createServer } from "node:http"
 import type { AddressInfo } from "node:net"
 import path from "node:path"
+import { createInterface } from "node:readline"
 
 import sirv from "sirv"
 
@@ -11,12 +12,10 @@ import { spawnServerModule } from "../../testing/sandbox"
 const DEV_APP_DIRECTORY = path.join(__dirname, "../../apps/mobile/dev")
 
 export interface DemoServers {
-  appUrl: string
-  apiUrl: string
-  clientUrl: string
-  /** Everything that the API has printed, including mail. */
-  readOutput: () => string
-  stop: () => void
+  previewUrl: string
+  /** Replaces the API that `getSandbox` describes with a new copy of the demo studio. */
+  resetSandbox: () => Promise<void>
+  stopServers: () => Promise<void>
 }
 
 export function buildBrowserPreview(): void {
@@ -27,35 +26,26 @@ export function buildBrowserPreview(): void {
   })
 }
 
-async function listenOnFreePort(listener?: RequestListener): Promise<[Server, number]> {
-  const server = createServer(listener).listen(0, "127.0.0.1")
-  await once(server, "listening")
-  return [server, (server.address() as AddressInfo).port]
-}
-
-/** Serves the built browser preview, and the API with a new demo studio. */
+/** Serves the built browser preview, and starts seeding the demo studio. */
 export async function startDemoServers(): Promise<DemoServers> {
-  const [placeholder, apiPort] = await listenOnFreePort()
-  placeholder.close()
-  const api = spawnServerModule("dev.main", "--temporary", "--host=127.0.0.1", `--port=${apiPort}`)
-  let output = ""
-  await new Promise<void>((resolve, reject) => {
-    api.on("exit", (exitCode) => reject(new Error(`The API exited with code=${exitCode}`)))
-    api.stdout.on("data", (chunk) => {
-      output += chunk
-      if (output.includes("Demo login")) resolve()
-    })
-  })
-  const [appServer, appPort] = await listenOnFreePort(sirv(path.join(DEV_APP_DIRECTORY, "dist")))
-  const apiUrl = `http://127.0.0.1:${apiPort}`
+  const api = spawnServerModule("dev.demo_sandbox")
+  const exit = once(api, "exit")
+  const lines = createInterface(api.stdout)
+  // `dev` reads the directory per request, so the build can run while the API seeds.
+  const preview = createServer(sirv(path.join(DEV_APP_DIRECTORY, "dist"), { dev: true }))
+  await once(preview.listen(0, "127.0.0.1"), "listening")
   return {
-    appUrl: `http://127.0.0.1:${appPort}/?api=${apiUrl}`,
-    apiUrl,
-    clientUrl: /Client link: (\S+)/.exec(output)?.[1] ?? "",
-    readOutput: () => output,
-    stop() {
-      appServer.close()
-      api.kill()
+    previewUrl: `http://127.0.0.1:${(preview.address() as AddressInfo).port}`,
+    async resetSandbox() {
+      api.stdin.write("\n")
+      const [line] = await Promise.race([once(lines, "line"), exit])
+      if (typeof line !== "string") throw new Error(`The API exited with code=${line}`)
+      process.env.CORBEL_SANDBOX = line
+    },
+    async stopServers() {
+      preview.close()
+      api.stdin.end()
+      await exit
     },
   }
 }

@@ -1,4 +1,6 @@
-import { type Driver, getDemoPhotoPath } from "../driver"
+import { getSandbox } from "../../../testing/sandbox"
+import { getDemoClientUrl, getDemoPhotoPath } from "../demo-studio"
+import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
   await captureApp(driver)
@@ -41,10 +43,10 @@ async function captureApp(driver: Driver): Promise<void> {
 }
 
 async function captureClientPages(driver: Driver): Promise<void> {
-  const { page, servers } = driver
-  await page.goto(servers.clientUrl)
+  const { page } = driver
+  await page.goto(await getDemoClientUrl())
   await driver.capturePage("client-project")
-  await page.goto(servers.apiUrl + (await page.locator("[data-request]").getAttribute("action")))
+  await page.goto(getSandbox().url + (await page.locator("[data-request]").getAttribute("action")))
   await driver.pressControl("White marble", "radio")
   await driver.capturePage("client-request")
   await driver.fillField("Comment (optional)", "Honed, not polished, please.")

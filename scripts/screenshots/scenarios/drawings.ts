@@ -3,6 +3,7 @@ import { tmpdir } from "node:os"
 import path from "node:path"
 
 import { REVISION_B_PATH } from "../../../testing/drawings"
+import { getDemoClientUrl } from "../demo-studio"
 import type { Driver } from "../driver"
 
 const SHEET_NAMES = [
@@ -59,13 +60,13 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl("Issue 8 sheets")
   await driver.waitForText("damaged or incomplete")
   await driver
-    .findControl(/Roof Plan/)
+    .findControl(/Ground Floor Plan/)
     .locator("img")
     .waitFor()
   await driver.captureScreen("list-with-failure")
   await driver.pressControl(/Site Plan/)
   await driver.captureScreen("refused-file")
 
-  await driver.page.goto(driver.servers.clientUrl)
+  await driver.page.goto(await getDemoClientUrl())
   await driver.capturePage("client-page")
 }

@@ -1,3 +1,4 @@
+import { getDemoClientUrl } from "../demo-studio"
 import type { Driver } from "../driver"
 
 const LONG_NAME =
@@ -40,6 +41,6 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.captureScreen("milestone-credit")
 
   await driver.setOffline(false)
-  await driver.page.goto(`${driver.servers.clientUrl}/fees`)
+  await driver.page.goto(`${await getDemoClientUrl()}/fees`)
   await driver.capturePage("client-fees")
 }

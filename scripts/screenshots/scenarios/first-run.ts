@@ -1,4 +1,5 @@
-import { LOGO_PATH } from "../../../testing/studio-client"
+import { getClientUrl, LOGO_PATH } from "../../../testing/studio-client"
+import { findRecord, signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
@@ -11,7 +12,7 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.waitForText("Code not valid")
   await driver.captureScreen("sign-in-invalid-code")
 
-  await driver.enterLatestCode()
+  await driver.enterLatestCode("new@example.com")
   await driver.fillField("Studio name", "Studio Verandah")
   await driver.chooseFiles(/Add a logo/, [LOGO_PATH])
   await driver.waitForText("Change logo")
@@ -36,7 +37,7 @@ export async function runScenario(driver: Driver): Promise<void> {
 
   await driver.setOffline(false)
   await driver.waitForText("Regenerate link")
-  const [project] = await driver.sendJson<{ shareToken: string }[]>("GET", "/projects")
-  await driver.page.goto(`${driver.servers.apiUrl}/c/${project?.shareToken}`)
+  const owner = await signInMember("new@example.com")
+  await driver.page.goto(getClientUrl(await findRecord(owner, "project", "Courtyard House")))
   await driver.capturePage("client-page-first-day")
 }

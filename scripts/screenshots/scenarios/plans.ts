@@ -1,5 +1,4 @@
-import { randomUUID } from "node:crypto"
-
+import { signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
@@ -7,10 +6,8 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.fillField("Studio name", "Atelier Nine")
   await driver.pressControl("Create studio")
   await driver.waitForText("Create your first project")
-  for (const name of ["Courtyard House", "Garden Flat"]) {
-    const project = { id: randomUUID(), name, clientName: "Lake Road Estates" }
-    await driver.sendJson("POST", "/projects", project)
-  }
+  const owner = await signInMember("new@example.com")
+  for (const name of ["Courtyard House", "Garden Flat"]) await owner.createProject({ name })
   await driver.waitForText("Garden Flat")
 
   await driver.pressControl("Add project")

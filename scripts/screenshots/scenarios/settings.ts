@@ -1,3 +1,4 @@
+import { getDemoClientUrl } from "../demo-studio"
 import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
@@ -31,7 +32,7 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.waitForText("You're invited")
   await driver.captureScreen("invitation")
 
-  await driver.page.goto(driver.servers.clientUrl)
+  await driver.page.goto(await getDemoClientUrl())
   await driver.capturePage("client-page-contact")
   await driver.pressControl("Privacy", "link")
   await driver.capturePage("privacy")

@@ -1,4 +1,5 @@
-import { type Driver, getDemoPhotoPath } from "../driver"
+import { getDemoPhotoPath } from "../demo-studio"
+import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
   await driver.signIn()
@@ -15,7 +16,6 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl("Continue")
   await driver.captureScreen("snags-handover")
   await driver.pressControl("4 snags are still open")
-  await driver.pressControl("Discard")
   await driver.captureScreen("snags")
   await driver.pressControl("Contractor")
   await driver.captureScreen("snags-filter")

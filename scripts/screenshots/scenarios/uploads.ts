@@ -1,5 +1,5 @@
-import type { ChangePage } from "../../../apps/mobile/src/api/types"
-import { type Driver, getDemoPhotoPath } from "../driver"
+import { findRecord, getDemoPhotoPath, signInMember } from "../demo-studio"
+import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
   await driver.signIn()
@@ -24,11 +24,9 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl(/The client still sees/)
   await driver.captureScreen("uploads-offline")
 
-  const { changes } = await driver.sendJson<ChangePage>("GET", "/sync")
-  const visit = changes.find(
-    (change) => change.type === "visit" && change.record?.note.startsWith("Island"),
-  )
-  await driver.sendJson("PATCH", `/visits/${visit?.id}`, { note: "Island top fitted and sealed." })
+  const owner = await signInMember()
+  const visit = await findRecord(owner, "visit", "Island top fitted")
+  await owner.sendJson("PATCH", `/visits/${visit.id}`, { note: "Island top fitted and sealed." })
   // An unanswered route holds the uploads in progress.
   await driver.page.route("**/media", () => {})
   await driver.setOffline(false)

@@ -1,4 +1,5 @@
-import { type Driver, getDemoPhotoPath } from "../driver"
+import { getDemoPhotoPath } from "../demo-studio"
+import type { Driver } from "../driver"
 
 const PHOTO_NAMES = [
   "visit-finished-01",
