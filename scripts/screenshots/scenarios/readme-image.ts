@@ -7,7 +7,7 @@ const IMAGE_PATH = path.join(__dirname, "../../../docs/images/corbel.jpg")
 const IMAGE_SIZE = { width: 2000, height: 900 }
 const STYLES = `
   body { margin: 0; height: 100vh; display: flex; gap: 64px; align-items: center;
-    justify-content: center; background: #e9e8e3; color: #141414; font: 600 24px system-ui }
+    justify-content: center; background: #e9e8e3; color: #141414; font: 600 24px Inter, Roboto, system-ui }
   figure { margin: 0 }
   figcaption { margin: 0 0 18px 12px }
   div { display: flex; gap: 22px }
