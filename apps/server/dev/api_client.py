@@ -11,6 +11,9 @@ from dev.receipts import generate_receipt
 
 Json = dict[str, Any]
 
+# Shared, because loading the CA bundle takes 30 ms for each client.
+SSL_CONTEXT = httpx.create_ssl_context(trust_env=False)
+
 
 def generate_id() -> str:
     return str(uuid4())
@@ -26,7 +29,9 @@ class ApiClient(httpx.Client):
         # so that clients do not share the hourly code limit of one IP address.
         suffix = uuid4().hex
         headers = {"X-Forwarded-For": f"2001:db8::{suffix[:4]}:{suffix[4:8]}"}
-        super().__init__(base_url=base_url, headers=headers, timeout=60, trust_env=False)
+        super().__init__(
+            base_url=base_url, headers=headers, timeout=60, trust_env=False, verify=SSL_CONTEXT
+        )
 
     def sign_in(self, mailer: RecordingMailer, email: str) -> Json:
         self.post_json("/auth/request-code", email=email)

@@ -3,6 +3,7 @@ import re
 
 from dev.seed.approvals import create_approval
 from dev.seed.drawings import create_revision, read_drawing
+from tests.drawings.factories import issue_drawing
 from tests.factories import build_photo
 
 
@@ -95,3 +96,11 @@ def test_pages_list_pending_requests_before_decisions(
         "0 11 10 9 8 7 6 5 4 3",
         "2 1",
     ]
+
+
+def test_drawing_titled_with_its_sheet_number_is_named_once(owner, project, get_page):
+    revision = issue_drawing(owner, project, build_photo(), sheetNumber="A-101", title="A-101")
+
+    page = get_page(create_approval(owner, project, type="drawing", revisionId=revision["id"])).text
+
+    assert ("A-101, Rev A" in page, "A-101 A-101" in page) == (True, False)

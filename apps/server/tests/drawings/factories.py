@@ -2,10 +2,25 @@ from io import BytesIO
 
 from pypdfium2 import PdfDocument
 
-from dev.seed.drawings import create_drawing, create_revision, read_drawing
+from dev.seed.drawings import create_drawing, create_revision
 
-REVISION_A = read_drawing("A-101 Ground Floor Plan Rev A")
-REVISION_B = read_drawing("A-101 Ground Floor Plan Rev B")
+
+def encode_pdf(document):
+    output = BytesIO()
+    document.save(output)
+    return output.getvalue()
+
+
+def build_blank_pdf(page_count, page_size=(200, 100)):
+    document = PdfDocument.new()
+    for _ in range(page_count):
+        document.new_page(*page_size)
+    return encode_pdf(document)
+
+
+# Narrow pages keep each revision's background preview cheap.
+REVISION_A = build_blank_pdf(1, page_size=(400, 20))
+REVISION_B = build_blank_pdf(1, page_size=(400, 30))
 
 
 def issue_drawing(owner, project, content=REVISION_A, **drawing_fields):
@@ -15,19 +30,6 @@ def issue_drawing(owner, project, content=REVISION_A, **drawing_fields):
 
 def build_page_path(revision, page_number=1):
     return f"/drawings/{revision['drawingId']}/revisions/{revision['id']}/pages/{page_number}"
-
-
-def encode_pdf(document):
-    output = BytesIO()
-    document.save(output)
-    return output.getvalue()
-
-
-def build_blank_pdf(page_count):
-    document = PdfDocument.new()
-    for _ in range(page_count):
-        document.new_page(200, 100)
-    return encode_pdf(document)
 
 
 def build_raw_pdf(page=b"<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 100]>>", trailer=b""):

@@ -4,6 +4,7 @@ from pypdfium2 import PdfDocument
 
 from corbel.drawings.previews import render_pending_previews
 from dev.api_client import generate_id
+from dev.seed.drawings import read_drawing
 from tests.drawings.factories import (
     REVISION_A,
     build_blank_pdf,
@@ -56,7 +57,7 @@ def test_pdf_with_padding_after_its_end_is_stored_unchanged(owner, project):
 
 
 def test_thumbnail_shows_the_first_page_with_its_rotation(owner, project):
-    document = PdfDocument(REVISION_A)
+    document = PdfDocument(read_drawing("A-101 Ground Floor Plan Rev A"))
     document[0].set_rotation(90)
     document.new_page(200, 100)
 
