@@ -24,6 +24,9 @@ from corbel.team.invitations import delete_expired_invitation_hashes
 
 Job = Callable[[AppContext], Awaitable[None]]
 
+# Jobs that start together each open a connection, which the pool then keeps.
+JOB_START_SPACING = timedelta(milliseconds=300)
+
 logger = logging.getLogger(__name__)
 
 
@@ -62,14 +65,14 @@ async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
     # A job with a backlog outlasts its interval, and APScheduler warns about each skipped run.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = AsyncIOScheduler(timezone=UTC)
-    for job, interval in JOB_INTERVALS.items():
+    for index, (job, interval) in enumerate(JOB_INTERVALS.items()):
         scheduler.add_job(
             run_job,
             "interval",
             args=[job, context],
             name=job.__name__,
             seconds=interval.total_seconds(),
-            next_run_time=get_current_time(),
+            next_run_time=get_current_time() + index * JOB_START_SPACING,
             misfire_grace_time=None,
         )
     scheduler.start()
