@@ -67,7 +67,7 @@ def copy_database(database_url: str) -> Iterator[str]:
 def serve_demo_copies(database_url: str, directory: Path) -> None:
     mailer = FileMailer(directory)
     with serve_api(database_url, directory / "media", mailer) as server_url:
-        seed_demo_studio(server_url, mailer)
+        seed_demo_studio(server_url, mailer, database_url)
     with ExitStack() as stack:
         for _ in sys.stdin:
             stack.close()

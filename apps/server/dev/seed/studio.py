@@ -22,27 +22,25 @@ PROJECTS = [
 ]
 
 
-def seed_demo_studio(
-    server_url: str, mailer: RecordingMailer, database_url: str | None = None
-) -> list[Json]:
+def seed_demo_studio(server_url: str, mailer: RecordingMailer, database_url: str) -> list[Json]:
     """Create the demo studio unless it exists, and return its projects."""
     with ApiClient(server_url) as client:
         session = client.sign_in(mailer, DEMO_EMAIL)
         if session["member"] is None:
-            create_demo_records(client)
+            client.create_studio()
+            # The team is first, so that its invitations are sent before mail is printed.
             create_demo_team(client, mailer)
-            if database_url:
-                backdate_records(database_url, client.studio)
+            create_demo_records(client)
+            backdate_records(database_url, client.studio)
         projects: list[Json] = client.get("/projects").json()
         return projects
 
 
 def create_demo_records(client: ApiClient) -> None:
-    studio = client.create_studio()
     client.upgrade_to_pro()
     client.patch_json("/studio", contactPhone="+91 80 5550 0142", contactEmail="studio@example.com")
     logo = (DEMO_MEDIA_DIRECTORY / "studio-logo.png").read_bytes()
-    client.upload_media("studioLogo", studio["id"], logo)
+    client.upload_media("studioLogo", client.studio["id"], logo)
     projects = {
         name: client.create_project(
             name=name, clientName=client_name, siteAddress=site_address, status=status
