@@ -103,6 +103,10 @@ export class TestPhone {
       apiUrl: getSandbox().url,
       datePicker: { isDialog: true, Calendar: TestCalendar },
       idGenerator: { generateRecordId: randomUUID, generateOperationId: randomUUID },
+      clock: {
+        startTimer: (...args) =>
+          processId === this.processId ? this.clock.startTimer(...args) : () => {},
+      },
       fileStore: bindToProcess(this.fileStore),
       network: bindToProcess(this.network),
       storage: bindToProcess(this.storage),

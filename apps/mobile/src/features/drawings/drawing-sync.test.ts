@@ -11,6 +11,8 @@ import {
   waitUntilSynced,
 } from "@tests/sync-driver"
 
+import { createApproval } from "@/features/approvals/approval-writes"
+
 import { loadRevisionFile } from "./drawing-files"
 import { summarizeDrawings } from "./drawing-rules"
 import { deleteDrawing } from "./drawing-writes"
@@ -180,4 +182,18 @@ test("downloading a deleted drawing says that it no longer exists", async () => 
   await owner.sendJson("DELETE", `/drawings/${drawing.id}`)
 
   await expect(loadFile()).rejects.toThrow("This no longer exists in your studio.")
+})
+
+test("deleting an unsent drawing keeps its unsent request in Uploads", async () => {
+  const context = await setUpSyncedPhone()
+  const { phone, project, workspace } = context
+  phone.network.setOnline(false)
+  await issueDocuments(context, createDocument(phone, "A-101 Plan.jpg"))
+  const [revision] = workspace.view.listRecords("drawingRevision")
+  const values = { type: "drawing", title: "Plan", revisionId: revision.id }
+  await createApproval(workspace, project.id, values, workspace.drafts.getDraft("request"))
+
+  await deleteDrawing(workspace, listDrawings(workspace)[0])
+
+  expect(workspace.outbox.operations).toMatchObject([{ recordType: "approval", status: "failed" }])
 })

@@ -1,6 +1,8 @@
+import { getErrorMessage } from "@/api/error-messages"
 import type { Schemas } from "@/api/types"
 import type { Collection } from "@/sync/collection"
 import type { LocalFile } from "@/sync/operation"
+import type { Outbox } from "@/sync/outbox"
 import type { Workspace } from "@/sync/workspace"
 
 import { formatRevisionName, getFileMime, PDF_MIME } from "./drawing-files"
@@ -110,8 +112,27 @@ export async function deleteDrawing(
       fields.drawingId === drawing.id &&
       (status === "failed" || !mayBeApplied),
   )
+  await failLinkedRequests(
+    outbox,
+    obsoleteRevisions.map(({ recordId }) => recordId),
+  )
   const clientNotice = "The client still sees the drawing you deleted until this syncs."
   const options = drawing.currentRevisionId ? { clientNotice } : {}
   await writer.deleteRecord(drawingCollection, drawing, options)
   for (const { id } of obsoleteRevisions) await recovery.discardOperation(id)
+}
+
+/** A queued request would be discarded with its revision. Failed, it waits in Uploads instead. */
+async function failLinkedRequests(outbox: Outbox, revisionIds: string[]): Promise<void> {
+  const failure = { code: "not_found", message: getErrorMessage("not_found") }
+  for (const { id, recordType, referenceIds } of outbox.operations) {
+    const otherIds = referenceIds.filter((referenceId) => !revisionIds.includes(referenceId))
+    if (recordType !== "approval" || otherIds.length === referenceIds.length) continue
+    await outbox.updateOperation(id, (request) => ({
+      ...request,
+      referenceIds: otherIds,
+      status: "failed",
+      failure,
+    }))
+  }
 }

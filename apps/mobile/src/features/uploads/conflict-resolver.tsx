@@ -3,6 +3,9 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/text"
 import { decodeAmount, formatAmount } from "@/features/fees/amounts"
+import { describePin } from "@/features/sheet-viewer/pin-rules"
+import { describePoint } from "@/features/sheet-viewer/sheet-geometry"
+import type { SnagPin } from "@/features/snags/snag-rules"
 import { useRecord, useStudio } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatShortDate } from "@/lib/dates"
@@ -29,9 +32,17 @@ export function ConflictResolver({ operation, failure }: ResolverProps): ReactNo
   // Renders again when the pull delivers the teammate's version.
   useRecord(operation.recordType, operation.recordId)
 
+  function formatPin(pin: SnagPin): string {
+    const revision = view.findRecord("drawingRevision", pin.revisionId)
+    const drawing = revision && view.findRecord("drawing", revision.drawingId)
+    if (!revision || !drawing) return "Pinned on a deleted drawing"
+    return `${describePin(pin, drawing, revision)}: ${describePoint(pin)}`
+  }
+
   function formatValue(fieldName: string, value: unknown): string {
     if (value === null || value === "") return "Empty"
     if (typeof value === "boolean") return value ? "On" : "Off"
+    if (fieldName === "pin") return formatPin(value as SnagPin)
     if (typeof value !== "string") return "Changed"
     if (fieldName === "projectId")
       return view.findRecord("project", value)?.name ?? "A deleted project"

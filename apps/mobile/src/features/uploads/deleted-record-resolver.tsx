@@ -31,7 +31,7 @@ export function DeletedRecordResolver({ operation, failure }: ResolverProps): Re
     if (project && recordType === "approval" && fields.revisionId) {
       const apply = (): Promise<void> => recovery.retryOperation(id, unlinkRevision)
       return {
-        message: "Its drawing was deleted on another phone.",
+        message: "Its drawing was deleted.",
         remedies: [{ label: "Send without the drawing", apply }],
       }
     }
