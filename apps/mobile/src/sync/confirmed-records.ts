@@ -65,18 +65,20 @@ export class ConfirmedRecords {
   }
 
   applyEntries(entries: Entry[]): void {
-    for (const { type, id, record } of entries) {
-      const shard = getOrCreateMap(this.shards, getShardName(id))
+    for (const entry of entries) {
+      const { type, id, record } = entry
+      const shardName = getShardName(id)
+      const shard = getOrCreateMap(this.shards, shardName)
       const records = getOrCreateMap(this.recordsByType, type)
       if (record) {
-        shard.set(id, { type, id, record })
+        shard.set(id, entry)
         // In place: a copy of each record would double the memory and delay the first screen.
         records.set(id, Object.assign(record, CONFIRMED_STATE))
       } else {
         shard.delete(id)
         records.delete(id)
       }
-      this.changedShardNames.add(getShardName(id))
+      this.changedShardNames.add(shardName)
       this.unrepeatedEntries.delete(id)
     }
     this.onChange(new Set(entries.map(({ type }) => type)))
@@ -101,8 +103,8 @@ export async function removeConfirmedRecords(storage: MemberStorage): Promise<vo
   await storage.removeValues(SHARD_KEY_PREFIX)
 }
 
-function omitConfirmedState(entry: Entry): Entry {
-  return { ...entry, record: { ...entry.record, syncState: undefined, isConfirmed: undefined } }
+function omitConfirmedState({ type, id, record }: Entry): Entry {
+  return { type, id, record: { ...record, syncState: undefined, isConfirmed: undefined } }
 }
 
 function getShardName(recordId: string): string {

@@ -20,7 +20,7 @@
 {% endblock %}
 
 {% block footer %}
-<footer class="container page-footer">
+<footer id="page-footer" class="container page-footer">
   {% if link.studio.contact_phone or link.studio.contact_email %}
   <address class="studio-contact">
     <strong>Contact <bdi>{{ link.studio.name }}</bdi></strong>

@@ -2,6 +2,8 @@
 {% from "macros.html" import render_photo %}
 
 {% block head %}
+{# A row that is painted half-parsed shifts when the rest of it arrives. #}
+<link rel="expect" href="#page-footer" blocking="render">
 {# Chat apps keep a copy of a link preview, so it shows the logo and no site photo. #}
 <meta property="og:type" content="website">
 <meta property="og:site_name" content="{{ link.studio.name }}">
