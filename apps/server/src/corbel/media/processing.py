@@ -66,7 +66,7 @@ def write_variants(
     variant = image.copy()
     for width in sorted(VariantWidth, reverse=True):
         variant.thumbnail((width, PHOTO_LONG_EDGE), Image.Resampling.LANCZOS)
-        variant.save(output_directory / get_name(width), "WEBP", quality=70, method=3)
+        variant.save(output_directory / get_name(width), "WEBP", quality=70, method=2)
 
 
 PHOTO_PROCESSOR = Processor(30 * MEGABYTE, write_photo_files)
