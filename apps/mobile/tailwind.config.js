@@ -7,6 +7,8 @@ const colors = Object.keys(palette.light).map((token) => [token, `var(--${token}
 module.exports = {
   content: [path.join(__dirname, "src/**/*.{ts,tsx}")],
   presets: [require("nativewind/preset")],
+  // NativeWind ignores these classes on a phone; the `fontVariant` style works there.
+  corePlugins: { fontVariantNumeric: false },
   darkMode: "class",
   theme: {
     fontSize: {

@@ -10,15 +10,15 @@
   <h2>What is collected</h2>
   <dl>
     <dt>From studios</dt>
-    <dd>Members’ email addresses and names, the addresses they invite, and what they enter: studio and client details, site addresses, visits, photos, drawings, approvals, snags, contractors’ details and fees. Location data is removed from photos. Corbel never sees card details.</dd>
+    <dd>Members’ email addresses and names, the addresses they invite, and what they enter: studio and client details, site addresses, visits, photos, drawings, approvals, snags, contractors’ details and fees. Location data is removed from photos; PDFs are kept as uploaded. Corbel never sees card details.</dd>
     <dt>From clients</dt>
     <dd>If you answer an approval: your decision, its time, any name and comment you give, and a scrambled form of your IP address.</dd>
     <dt>From everyone</dt>
-    <dd>The server’s log records the IP address of each request. To limit abuse, a scrambled form of the email and IP address behind each sign-in is kept for about a day.</dd>
+    <dd>The server’s log records the IP address of each request. To limit abuse, a scrambled form of the email and IP address behind each sign-in, and of each invited address, is kept for about a day.</dd>
   </dl>
 
   <h2>Who sees it</h2>
-  <p>A studio’s members see all of its records. Anyone with a project’s link sees what the studio shares there. Hidden visits, snag photos and contractors’ details are never on the link, and fees appear only if the studio turns them on.</p>
+  <p>A studio’s members see all of its records. Anyone with a project’s link sees what the studio shares there. Hidden visits, snag photos and contractors’ details are never on the link, and fees appear only if the studio turns them on. A client’s name and comment are visible to anyone with the link, and are emailed to the studio.</p>
 
   <h2>How to have it deleted</h2>
   <dl>
