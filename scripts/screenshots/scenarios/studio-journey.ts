@@ -174,7 +174,7 @@ async function addAndRemoveMember(driver: Driver): Promise<void> {
   await member.captureScreen("14-member-projects")
   await member.pressControl(/^Banyan House/)
   await member.pressControl("Snags", "tab")
-  await member.pressControl(/#1 Cracked tile/)
+  await member.pressControl(/#1 /)
   await member.chooseFiles("Gallery", [getDemoPhotoPath("snag-tile-after")])
   await member.pressControl("Close")
   await member.waitForText("Closed on site")
@@ -190,8 +190,7 @@ async function addAndRemoveMember(driver: Driver): Promise<void> {
 }
 
 async function handOverProject(driver: Driver): Promise<void> {
-  await driver.pressButtons(/^Banyan House/, "Project options", "Edit project")
-  await driver.pressControl("Handed over", "radio")
+  await driver.pressButtons(/^Banyan House/, "Project options", "Hand over")
   await driver.captureScreen("17-handover-warning")
   await driver.pressButtons("Continue", "Save changes")
   await driver.page.route("**/reports/handover*", async (route) => {
