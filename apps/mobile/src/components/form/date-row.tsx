@@ -5,7 +5,7 @@ import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
 import { IconButton } from "@/components/ui/icon-button"
-import { ListRow, RowValue } from "@/components/ui/list-row"
+import { ListRow } from "@/components/ui/list-row"
 import { Sheet } from "@/components/ui/sheet"
 import { FieldError } from "@/components/ui/text-field"
 import { formatDayAndDate, getToday } from "@/lib/dates"
@@ -42,7 +42,7 @@ export function DateRow({ label, date, maxDate, error, onChange, onClear }: Prop
           glyph={CalendarGlyph}
           title={label}
           aria-label={`${label}, ${value}`}
-          trailing={<RowValue value={value} />}
+          value={value}
           className="flex-1 border-b-0"
           onPress={() => setIsOpen(true)}
         />

@@ -7,6 +7,7 @@ import { View } from "react-native"
 
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 
 const BUTTON_WIDTH = 48
@@ -27,8 +28,9 @@ interface Props {
 export function ScreenHeader({ title, subtitle, leading, children }: Props): ReactNode {
   const navigation = useNavigation()
   const trailingWidth = Math.max(Children.toArray(children).length, 1) * BUTTON_WIDTH
-  // Equal sides centre the title, but a narrow phone needs that width for the title itself.
-  const leadingWidth = useIsNarrowScreen() ? BUTTON_WIDTH : trailingWidth
+  const isLargeText = useIsLargeText()
+  // Equal sides centre the title, but a narrow phone or large text needs that width.
+  const leadingWidth = useIsNarrowScreen() || isLargeText ? BUTTON_WIDTH : trailingWidth
   return (
     <View className="min-h-14 flex-row items-center px-1 pb-1">
       <View style={{ width: leadingWidth }}>

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { mergeClasses } from "@/lib/class-names"
 
 import { type Glyph, Icon } from "./icon"
-import { Text } from "./text"
+import { CONTROL_MAX_FONT_SCALE, Text } from "./text"
 import { type Tone, TONES } from "./tones"
 
 interface Props {
@@ -23,7 +23,12 @@ export function Badge({ label, tone = "neutral", glyph }: Props): ReactNode {
       )}
     >
       {glyph && <Icon glyph={glyph} size={13} color={color} />}
-      <Text className={mergeClasses("shrink text-xs font-semibold", textClass)}>{label}</Text>
+      <Text
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        className={mergeClasses("shrink text-xs font-semibold", textClass)}
+      >
+        {label}
+      </Text>
     </View>
   )
 }

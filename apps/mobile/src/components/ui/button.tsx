@@ -6,7 +6,7 @@ import { mergeClasses } from "@/lib/class-names"
 import { type ColorToken, useColors } from "@/theme/theme"
 
 import { type Glyph, Icon } from "./icon"
-import { Text } from "./text"
+import { CONTROL_MAX_FONT_SCALE, Text } from "./text"
 import { Touchable, type TouchableProps } from "./touchable"
 
 type Variant = "primary" | "secondary" | "ghost" | "destructive"
@@ -65,6 +65,7 @@ export function Button({
       <Text
         variant={size === "compact" ? "label" : "strong"}
         numberOfLines={2}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         className="shrink text-center"
         style={{ color: colors[color] }}
       >

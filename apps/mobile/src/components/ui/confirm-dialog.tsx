@@ -42,13 +42,17 @@ export function ConfirmDialog({
       <AlertDialog.Root open onOpenChange={onClose} style={styles.container}>
         <AlertDialog.Content style={styles.content}>
           <View className="shrink rounded-3xl border border-border bg-background">
-            <ScrollView contentContainerClassName="gap-2 p-5">
+            <ScrollView contentContainerClassName="gap-2 px-5 pb-2 pt-5">
               <AlertDialog.Title asChild>
-                <Text variant="title">{title}</Text>
+                <Text variant="title" numberOfLines={4}>
+                  {title}
+                </Text>
               </AlertDialog.Title>
               <AlertDialog.Description asChild>
-                <Text className="mb-3 text-muted-foreground">{message}</Text>
+                <Text className="text-muted-foreground">{message}</Text>
               </AlertDialog.Description>
+            </ScrollView>
+            <View className="gap-2 px-5 pb-5 pt-3">
               {children}
               <ErrorBanner message={confirm.errorMessage} />
               <Button
@@ -58,7 +62,7 @@ export function ConfirmDialog({
                 onPress={() => confirm.run()}
               />
               <Button label={cancelLabel} variant="secondary" onPress={onClose} />
-            </ScrollView>
+            </View>
           </View>
         </AlertDialog.Content>
       </AlertDialog.Root>
@@ -74,5 +78,5 @@ const styles = StyleSheet.create({
     padding: 24,
     pointerEvents: "box-none",
   },
-  content: { width: "100%", maxWidth: 400, maxHeight: "85%" },
+  content: { width: "100%", maxWidth: 400, maxHeight: "90%" },
 })

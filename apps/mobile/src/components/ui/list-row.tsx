@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 
 import { mergeClasses } from "@/lib/class-names"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 import { type Glyph, Icon } from "./icon"
 import { Text } from "./text"
@@ -13,6 +14,10 @@ export interface ListRowProps extends Omit<TouchableProps, "children"> {
   glyph?: Glyph
   leading?: ReactNode
   trailing?: ReactNode
+  /** The current value of the setting that the row edits. */
+  value?: string
+  /** Truncates the title and the subtitle. */
+  maxLineCount?: number
   isDestructive?: boolean
 }
 
@@ -23,10 +28,13 @@ export function ListRow({
   glyph,
   leading,
   trailing,
+  value,
+  maxLineCount,
   isDestructive,
   className,
   ...props
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText()
   const classes = mergeClasses(
     "min-h-14 flex-row items-center gap-3 border-b border-border py-2.5",
     className,
@@ -34,13 +42,26 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {glyph && <Icon glyph={glyph} color={isDestructive ? "destructive" : "foreground"} />}
+      {glyph && !isLargeText && (
+        <Icon glyph={glyph} color={isDestructive ? "destructive" : "foreground"} />
+      )}
       <View className="flex-1">
-        <Text className={mergeClasses("font-medium", isDestructive && "text-destructive")}>
+        <Text
+          numberOfLines={maxLineCount}
+          className={mergeClasses("font-medium", isDestructive && "text-destructive")}
+        >
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {value !== undefined && isLargeText && (
+          <RowValue value={value} className="mt-1 self-start" />
+        )}
       </View>
+      {value !== undefined && !isLargeText && <RowValue value={value} className="max-w-[60%]" />}
       {trailing}
     </>
   )
@@ -52,10 +73,14 @@ export function ListRow({
   )
 }
 
-/** A row's current value, for its `trailing` slot. */
-export function RowValue({ value }: { value: string }): ReactNode {
+function RowValue({ value, className }: { value: string; className: string }): ReactNode {
   return (
-    <View className="min-h-9 max-w-[60%] justify-center rounded-[18px] bg-muted px-3.5 py-1">
+    <View
+      className={mergeClasses(
+        "min-h-9 justify-center rounded-[18px] bg-muted px-3.5 py-1",
+        className,
+      )}
+    >
       <Text variant="label" className="font-medium">
         {value}
       </Text>

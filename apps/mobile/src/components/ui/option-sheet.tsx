@@ -67,6 +67,7 @@ function OptionList({
         renderItem={({ item: { value: optionValue, ...option } }) => (
           <ListRow
             {...option}
+            maxLineCount={2}
             role="radio"
             aria-checked={optionValue === value}
             trailing={optionValue === value && <Icon glyph={Check} />}

@@ -2,10 +2,11 @@ import { type ReactNode, useEffect, useRef } from "react"
 import { ScrollView, View } from "react-native"
 
 import { mergeClasses } from "@/lib/class-names"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 
 import type { Choice } from "./chips"
-import { Text } from "./text"
+import { CONTROL_MAX_FONT_SCALE, Text } from "./text"
 import { Touchable } from "./touchable"
 
 interface Props<Value extends string> {
@@ -16,22 +17,23 @@ interface Props<Value extends string> {
 
 export function PillTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactNode {
   const isNarrow = useIsNarrowScreen()
+  const isWrapped = useIsLargeText()
   const scrollView = useRef<ScrollView>(null)
   const isSelectionInSecondHalf = tabs.findIndex((tab) => tab.value === value) > tabs.length / 2
 
-  // The tabs overflow at large text sizes.
+  // The tabs can overflow at text sizes below the one that wraps them.
   useEffect(() => {
     if (isSelectionInSecondHalf) scrollView.current?.scrollToEnd()
     else scrollView.current?.scrollTo({ x: 0 })
   }, [isSelectionInSecondHalf])
 
   return (
-    <View role="tablist" className="overflow-hidden rounded-full bg-muted">
+    <View role="tablist" className="overflow-hidden rounded-3xl bg-muted">
       <ScrollView
         ref={scrollView}
-        horizontal
+        horizontal={!isWrapped}
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow px-1"
+        contentContainerClassName={isWrapped ? "flex-row flex-wrap px-1" : "grow px-1"}
       >
         {tabs.map((tab) => {
           const isSelected = tab.value === value
@@ -40,7 +42,7 @@ export function PillTabs<Value extends string>({ tabs, value, onChange }: Props<
               key={tab.value}
               role="tab"
               aria-selected={isSelected}
-              className="min-h-12 grow py-1"
+              className={mergeClasses("min-h-12 grow py-1", isWrapped && "min-w-[25%]")}
               onPress={() => onChange(tab.value)}
             >
               <View
@@ -51,6 +53,7 @@ export function PillTabs<Value extends string>({ tabs, value, onChange }: Props<
               >
                 <Text
                   variant="label"
+                  maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
                   className={mergeClasses(
                     isNarrow && "text-xs",
                     !isSelected && "font-medium text-muted-foreground",

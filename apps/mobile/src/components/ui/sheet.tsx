@@ -29,7 +29,13 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12 }}
         >
           <View className="flex-row items-center py-2">
-            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              className="flex-1"
+            >
               {title}
             </Text>
             <IconButton glyph={X} label="Close" className="-mr-3" onPress={onClose} />

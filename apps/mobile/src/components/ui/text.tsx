@@ -20,12 +20,18 @@ const getTextClasses = cva("text-foreground", {
   defaultVariants: { variant: "body" },
 })
 
+/** Headings start larger, so they scale only until they match body text at 200%. */
+const MAX_FONT_SCALES: Record<string, number> = { display: 1.3, title: 1.55, heading: 1.8 }
+
+/** The limit for labels of buttons, tabs and badges, which share a row. */
+export const CONTROL_MAX_FONT_SCALE = 1.5
+
 type Props = TextProps & VariantProps<typeof getTextClasses>
 
 export function Text({ variant, className, ...props }: Props): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === "display" ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant ?? "body"] ?? 2}
       className={mergeClasses(getTextClasses({ variant }), className)}
       {...props}
     />

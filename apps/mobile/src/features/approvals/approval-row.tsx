@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
 import { PhotoMosaic } from "@/features/photos/photo-mosaic"
 import { formatDateTime } from "@/lib/dates"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 import {
   type Approval,
@@ -45,7 +46,7 @@ function PhotoCard({ approval }: Props): ReactNode {
     <>
       <PhotoMosaic photoIds={approval.photoIds} />
       <View className="mt-2.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text variant="strong" className="shrink grow">
+        <Text variant="strong" numberOfLines={2} className="shrink grow">
           {approval.title}
         </Text>
         <StatusBadge approval={approval} />
@@ -56,6 +57,7 @@ function PhotoCard({ approval }: Props): ReactNode {
 }
 
 function CompactRow({ approval, caption, isUnread }: Props): ReactNode {
+  const maxLineCount = useIsLargeText() ? 4 : 2
   const chosenLabel = findChosenLabel(approval)
   const withdrawalNote = describeAutomaticWithdrawal(approval)
   return (
@@ -69,7 +71,7 @@ function CompactRow({ approval, caption, isUnread }: Props): ReactNode {
                 {caption}
               </Text>
             ) : null}
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={maxLineCount}>
               {approval.title}
             </Text>
           </View>

@@ -3,11 +3,11 @@ import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useMemo } from "react"
 import { View } from "react-native"
 
+import { ListToolbar } from "@/components/layout/list-toolbar"
 import { ScreenList } from "@/components/layout/screen-list"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { DIMENSION_GUIDES, type Illustration } from "@/components/ui/line-drawing"
-import { Text } from "@/components/ui/text"
 import { AfterFirstDownload } from "@/features/workspace/first-download"
 import { useProjectRecords } from "@/features/workspace/use-records"
 import { useRefresh } from "@/features/workspace/use-sync-status"
@@ -34,17 +34,16 @@ export function ApprovalsTab({ projectId }: { projectId: string }): ReactNode {
       onRefresh={useRefresh()}
       ListHeaderComponent={
         approvals.length > 0 ? (
-          <View className="flex-row items-center gap-2 py-1">
-            <Text variant="secondary" className="flex-1">
-              {waitingCount || "Nothing"} waiting for the client
-            </Text>
-            <Button
-              label="New request"
-              glyph={Plus}
-              variant="secondary"
-              size="compact"
-              onPress={openForm}
-            />
+          <View className="py-1">
+            <ListToolbar summary={`${waitingCount || "Nothing"} waiting for the client`}>
+              <Button
+                label="New request"
+                glyph={Plus}
+                variant="secondary"
+                size="compact"
+                onPress={openForm}
+              />
+            </ListToolbar>
           </View>
         ) : null
       }

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react"
 import { type UseFormReturn, useWatch } from "react-hook-form"
 
-import { ListRow } from "@/components/ui/list-row"
-import { Text } from "@/components/ui/text"
+import { SelectionRow } from "@/components/form/selection-row"
 import type { SnagFormValues } from "@/features/snags/snag-form"
 import { SuggestionChips } from "@/features/snags/suggestion-chips"
 import { formatShortDate } from "@/lib/dates"
@@ -22,11 +21,10 @@ export function LastUsedRow({ form, locations, onExpand }: Props): ReactNode {
   const dueLabel = dueDate ? `Due ${formatShortDate(dueDate)}` : "No due date"
   return (
     <>
-      <ListRow
+      <SelectionRow
         title={location || "No location"}
         subtitle={`${contractorName} · ${dueLabel}`}
-        trailing={<Text variant="label">Change</Text>}
-        className="rounded-xl border-b-0 bg-muted px-4"
+
         onPress={onExpand}
       />
       <SuggestionChips

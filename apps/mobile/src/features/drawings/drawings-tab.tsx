@@ -4,11 +4,11 @@ import Upload from "lucide-react-native/icons/upload"
 import { type ReactNode, useMemo, useState } from "react"
 import { View } from "react-native"
 
+import { ListToolbar } from "@/components/layout/list-toolbar"
 import { ScreenList } from "@/components/layout/screen-list"
 import { Banner, ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
-import { Text } from "@/components/ui/text"
 import { TextField } from "@/components/ui/text-field"
 import { DownloadStatus } from "@/features/offline-drawings/download-status"
 import { AfterFirstDownload } from "@/features/workspace/first-download"
@@ -36,18 +36,14 @@ export function DrawingsTab({ projectId }: { projectId: string }): ReactNode {
   const header = (
     <View className="gap-3 pb-1 pt-1">
       {drawings.length > 0 && (
-        <View className="flex-row items-center gap-2">
-          <Text variant="secondary" className="flex-1">
-            {formatDrawingCounts(drawings)}
-          </Text>
+        <ListToolbar summary={formatDrawingCounts(drawings)}>
           <Button
             label="Upload revision"
             variant="secondary"
             size="compact"
-            className="max-w-[65%]"
             {...uploadButtonProps}
           />
-        </View>
+        </ListToolbar>
       )}
       <DownloadStatus projectId={projectId} drawings={drawings} />
       {unissuedCount > 0 && (

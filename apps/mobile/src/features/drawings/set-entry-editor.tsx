@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { OptionSheet } from "@/components/ui/option-sheet"
 import { TextField, type TextFieldProps } from "@/components/ui/text-field"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 import { formatDrawingName } from "./drawing-naming"
 import { findDrawingByName, type RevisionFormValues } from "./drawing-rules"
@@ -21,6 +22,7 @@ interface Props {
 
 export function SetEntryEditor({ item: { entry, values, errors }, review }: Props): ReactNode {
   const { drawings, replaceEntry } = review
+  const isStacked = useIsLargeText()
   const [isChoosing, setIsChoosing] = useState(false)
 
   function bindField(name: keyof RevisionFormValues): Omit<TextFieldProps, "label"> {
@@ -39,11 +41,11 @@ export function SetEntryEditor({ item: { entry, values, errors }, review }: Prop
 
   return (
     <View className="gap-3 pb-4 pt-1">
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className={isStacked ? "gap-3" : "flex-row gap-3"}>
+        <View className={isStacked ? undefined : "flex-1"}>
           <TextField label="Sheet number" {...CODE_INPUT_PROPS} {...bindField("sheetNumber")} />
         </View>
-        <View className="flex-1">
+        <View className={isStacked ? undefined : "flex-1"}>
           <TextField label="Revision" {...CODE_INPUT_PROPS} {...bindField("label")} />
         </View>
       </View>

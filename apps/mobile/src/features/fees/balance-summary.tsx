@@ -3,6 +3,7 @@ import { View } from "react-native"
 
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 import { AmountText } from "./amount-text"
 import { formatAmount } from "./amounts"
@@ -20,9 +21,14 @@ interface Props {
 export function BalanceSummary({ label, totals, currency }: Props): ReactNode {
   const { balance, billedAmount, receivedAmount } = totals
   const balanceText = formatAmount(balance, currency)
+  const isStacked = useIsLargeText()
   const figures = [
     { name: "Received", amount: receivedAmount, className: "items-start" },
-    { name: "Billed", amount: billedAmount, className: "ml-auto items-end" },
+    {
+      name: "Billed",
+      amount: billedAmount,
+      className: isStacked ? "items-start" : "ml-auto items-end",
+    },
   ]
   return (
     <View className="gap-3">

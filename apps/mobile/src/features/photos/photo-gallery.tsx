@@ -16,6 +16,8 @@ export function PhotoGallery({
   title: string
 }): ReactNode {
   const navigation = useNavigation()
+  // A single small tile would leave most of its row empty.
+  const isPair = photoIds.length === 2
   const [firstTile, ...otherTiles] = photoIds.map((photoId, index) => (
     <Touchable
       key={photoId}
@@ -25,7 +27,7 @@ export function PhotoGallery({
     >
       <MediaImage
         mediaId={photoId}
-        width={index === 0 ? 1280 : 400}
+        width={index === 0 || isPair ? 1280 : 400}
         className="flex-1 rounded-xl"
       />
     </Touchable>
@@ -34,7 +36,8 @@ export function PhotoGallery({
   return (
     <View className="gap-1.5">
       <View className="aspect-[4/3] w-full">{firstTile}</View>
-      {otherTiles.length > 0 && <PhotoGrid>{otherTiles}</PhotoGrid>}
+      {isPair && <View className="aspect-[4/3] w-full">{otherTiles}</View>}
+      {otherTiles.length > 1 && <PhotoGrid>{otherTiles}</PhotoGrid>}
     </View>
   )
 }

@@ -29,14 +29,15 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
   const [original] = useState(useRecord("project", route.params.projectId))
   const { form, guard, save, upgradePrompt, deleteAndLeave, showSnags } = useProjectForm(
     original,
-    route.params.isForVisit ?? false,
+    route.params,
   )
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
   const status = useWatch({ control: form.control, name: "status" })
   const reports = useReportSharing()
+  const editTitle = route.params.isHandover ? "Hand over" : "Edit project"
   return (
     <Screen>
-      <ScreenHeader leading="close" title={original ? "Edit project" : "New project"} />
+      <ScreenHeader leading="close" title={original ? editTitle : "New project"} />
       <FormBody
         errorMessage={save.errorMessage ?? upgradePrompt.resumeSave.errorMessage}
         footer={

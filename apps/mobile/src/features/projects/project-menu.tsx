@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
+import Flag from "lucide-react-native/icons/flag"
 import Link from "lucide-react-native/icons/link"
 import Pencil from "lucide-react-native/icons/pencil"
 import type { ReactNode } from "react"
@@ -22,9 +23,12 @@ export function ProjectMenu({
   const navigation = useNavigation()
   const reports = useReportSharing()
 
-  function openScreen(name: "ProjectForm" | "ShareLink" | "SnagLists"): void {
+  function openScreen(
+    name: "ProjectForm" | "ShareLink" | "SnagLists",
+    params?: { isHandover: boolean },
+  ): void {
     onClose()
-    navigation.navigate(name, { projectId: project.id })
+    navigation.navigate(name, { projectId: project.id, ...params })
   }
 
   if (reports.request) return <ReportSheets reports={reports} />
@@ -33,6 +37,13 @@ export function ProjectMenu({
       <ScrollView>
         <ListRow title="Edit project" glyph={Pencil} onPress={() => openScreen("ProjectForm")} />
         <ListRow title="Client link" glyph={Link} onPress={() => openScreen("ShareLink")} />
+        {project.status === "active" && (
+          <ListRow
+            title="Hand over"
+            glyph={Flag}
+            onPress={() => openScreen("ProjectForm", { isHandover: true })}
+          />
+        )}
         <ProjectDocuments
           project={project}
           onShare={reports.shareReport}

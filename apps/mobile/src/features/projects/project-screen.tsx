@@ -17,6 +17,7 @@ import type { ScreenProps } from "@/lib/routes"
 
 import { ProjectMenu } from "./project-menu"
 import { LAST_OPENED_PROJECT } from "./project-navigation"
+import { PROJECT_STATUSES } from "./project-rules"
 import { PROJECT_TABS } from "./project-tabs"
 
 export function ProjectScreen({ route, navigation }: ScreenProps<"Project">): ReactNode {
@@ -30,13 +31,16 @@ export function ProjectScreen({ route, navigation }: ScreenProps<"Project">): Re
   useEffect(() => pageDownloads.enqueueProject(projectId), [pageDownloads, projectId])
 
   if (!project) return <DeletedRecordScreen noun="project" />
+  const statusLabel = PROJECT_STATUSES.find(({ value }) => value === project.status)?.label
   const selectedTab = PROJECT_TABS.find(({ value }) => value === tab)
   return (
     <Screen>
       <ScreenHeader
         leading="back"
         title={project.name}
-        subtitle={project.siteAddress || project.clientName}
+        subtitle={
+          project.status === "active" ? project.siteAddress || project.clientName : statusLabel
+        }
       >
         <IconButton
           glyph={Share}

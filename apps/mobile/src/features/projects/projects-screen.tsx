@@ -8,6 +8,7 @@ import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
 import { ScreenList } from "@/components/layout/screen-list"
 import { Button } from "@/components/ui/button"
+import { ChipScroller } from "@/components/ui/chip-scroller"
 import { Chips } from "@/components/ui/chips"
 import { EmptyState } from "@/components/ui/empty-state"
 import { IconButton } from "@/components/ui/icon-button"
@@ -31,7 +32,7 @@ const EMPTY_STATES: Record<ProjectStatus | "first", { title: string; message: st
   active: { title: "No active projects", message: "Start one when the next site begins." },
   handedOver: {
     title: "Nothing handed over yet",
-    message: "When a project is finished, edit it and choose Handed over.",
+    message: "When a project is finished, choose Hand over in its menu.",
   },
   archived: {
     title: "Nothing archived",
@@ -66,9 +67,16 @@ export function ProjectsScreen(): ReactNode {
         renderItem={({ item }) => <ProjectCard project={item} />}
         onRefresh={refresh}
         ListHeaderComponent={
-          <View className="gap-3 pb-4 pt-1">
+          <View className="gap-2 pb-3">
             {projects.length > 0 && (
-              <Chips label="Project status" choices={choices} value={status} onChange={setStatus} />
+              <ChipScroller>
+                <Chips
+                  label="Project status"
+                  choices={choices}
+                  value={status}
+                  onChange={setStatus}
+                />
+              </ChipScroller>
             )}
             <SyncBanner />
             <UnfinishedVisitBanner />

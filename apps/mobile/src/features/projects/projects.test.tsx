@@ -18,6 +18,18 @@ async function openProjectForm() {
   return studio
 }
 
+test("the project menu hands a project over", async () => {
+  const { owner, phone } = await setUpStudio()
+  launchApp(phone)
+  await openProject()
+  await pressControl("Project options")
+
+  await pressControl("Hand over")
+  await pressControl("Save changes")
+
+  await expectServerRecords(owner, "project", [{ status: "handedOver" }])
+})
+
 test("a new project is saved without surrounding spaces", async () => {
   const { owner, project, phone } = await setUpStudio()
   launchApp(phone)

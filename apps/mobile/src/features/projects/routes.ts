@@ -8,8 +8,13 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Project: { projectId: string; tab?: ProjectTabName }
-      /** With `isForVisit`, saving returns to Quick visit instead of opening the project. */
-      ProjectForm: { projectId?: string; isForVisit?: boolean }
+      ProjectForm: {
+        projectId?: string
+        /** Saving returns to Quick visit instead of opening the project. */
+        isForVisit?: boolean
+        /** The form opens with Handed over selected. */
+        isHandover?: boolean
+      }
     }
   }
 }

@@ -7,6 +7,7 @@ import { type LeaveGuard, useLeaveGuard } from "@/components/form/leave-guard"
 import { canActivateProject } from "@/features/plans/plan-rules"
 import { useRecords, useStudio } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
+import type { RouteParams } from "@/lib/routes"
 import { type Action, useAction } from "@/lib/use-action"
 import { useServices } from "@/services/services-context"
 
@@ -32,7 +33,10 @@ export function isHandingOver(original: Project | null, status: ProjectStatus): 
   return original !== null && original.status !== "handedOver" && status === "handedOver"
 }
 
-export function useProjectForm(original: Project | null, isForVisit: boolean): ProjectForm {
+export function useProjectForm(
+  original: Project | null,
+  { isForVisit, isHandover }: RouteParams["ProjectForm"],
+): ProjectForm {
   const navigation = useNavigation()
   const { haptics, idGenerator } = useServices()
   const workspace = useWorkspace()
@@ -42,7 +46,7 @@ export function useProjectForm(original: Project | null, isForVisit: boolean): P
       name: original?.name ?? "",
       clientName: original?.clientName ?? "",
       siteAddress: original?.siteAddress ?? "",
-      status: original?.status ?? "active",
+      status: isHandover ? "handedOver" : (original?.status ?? "active"),
     },
   })
   const { isDirty, dirtyFields } = form.formState

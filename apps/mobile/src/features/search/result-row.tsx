@@ -58,7 +58,7 @@ function useResultDescription({ type, record }: SearchResult): ResultDescription
     case "approval":
       return {
         text: record.title,
-        details: [capitalizeText(record.status)],
+        details: [record.status === "pending" ? "Waiting" : capitalizeText(record.status)],
         openRecord: () => navigation.navigate("Approval", { approvalId: record.id }),
       }
     case "snag":

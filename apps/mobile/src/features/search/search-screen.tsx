@@ -91,7 +91,8 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">): ReactNode {
       <ScreenList
         data={items}
         renderItem={renderItem}
-        getItemType={(item) => item.kind}
+        // On a resize during a deferred render, FlashList asks for an index beyond `data`.
+        getItemType={(item: SearchItem | undefined) => item?.kind}
         keyboardDismissMode="on-drag"
         onRefresh={useRefresh()}
         ListEmptyComponent={

@@ -40,7 +40,9 @@ function StudioDetailsForm({ studio }: { studio: Records["studio"] }): ReactNode
       <View>
         <LogoRow
           uri={logo.value.uri}
-          savedLogo={logo.value.id !== null && <StudioLogo size={LOGO_PREVIEW_SIZE} />}
+          savedLogo={
+            logo.value.id !== null && <StudioLogo size={LOGO_PREVIEW_SIZE} maxAspectRatio={1} />
+          }
           onChange={(uri) => logo.onChange({ id: null, uri })}
         />
         <CurrencyRow

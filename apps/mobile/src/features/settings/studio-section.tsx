@@ -28,7 +28,7 @@ export function StudioSection(): ReactNode {
         aria-label={`Studio details, ${studio.name}`}
         title={studio.name}
         subtitle={isOwner ? region : `${region} · Set by the owner`}
-        leading={<StudioLogo size={44} />}
+        leading={<StudioLogo size={44} maxAspectRatio={1} />}
         onPress={isOwner ? () => navigation.navigate("StudioDetails") : undefined}
       />
       <NavigationRow

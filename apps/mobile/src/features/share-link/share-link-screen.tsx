@@ -60,7 +60,7 @@ function LinkControls({ project }: { project: ProjectSummary }): ReactNode {
       <View className="overflow-hidden rounded-xl border border-border">
         <ProjectCover photoId={project.coverPhotoId} className="aspect-[21/10] w-full" />
         <View className="flex-row items-center gap-3 p-3">
-          <StudioLogo size={44} />
+          <StudioLogo size={44} maxAspectRatio={2} />
           <View className="flex-1">
             <Text variant="strong" numberOfLines={2}>
               {project.name}

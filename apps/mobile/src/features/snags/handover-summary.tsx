@@ -30,7 +30,7 @@ export function HandoverSummary({ projectId, onShowSnags }: Props): ReactNode {
 
   const snagsText = `${formatCount(openCount, "snag is", "snags are")} still open`
   const approvalsText =
-    pendingCount > 0 ? formatCount(pendingCount, "pending approval") : "No pending approvals"
+    pendingCount > 0 ? `${formatCount(pendingCount, "approval")} waiting` : "No approvals waiting"
   const balanceText = balanceLabel === null ? "No fees recorded" : `Balance ${balanceLabel}`
 
   return (

@@ -3,11 +3,11 @@ import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { type ComponentProps, type ReactNode, useState } from "react"
 
 import { Button } from "@/components/ui/button"
+import { ChipScroller } from "@/components/ui/chip-scroller"
 import { OptionSheet, type SheetOption } from "@/components/ui/option-sheet"
 import { mergeClasses } from "@/lib/class-names"
 import { formatCount } from "@/lib/text"
 
-import { ChipScroller } from "./chip-scroller"
 import { filterSnags, groupByName, type NameField, type SnagFilters } from "./snag-filters"
 import type { Snag } from "./snag-rules"
 

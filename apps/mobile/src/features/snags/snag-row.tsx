@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
 import { MediaImage } from "@/features/photos/media-image"
 import { SyncBadge } from "@/features/workspace/sync-badge"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 import { SnagDateBadge } from "./snag-badges"
 import { formatSnagNumber, isOpen, type Snag } from "./snag-rules"
@@ -18,6 +19,7 @@ interface Props {
 
 export const SnagRow = memo(function SnagRow({ snag, onPress }: Props): ReactNode {
   const navigation = useNavigation()
+  const maxLineCount = useIsLargeText() ? 4 : 2
   const number = formatSnagNumber(snag)
   const [photoId] = isOpen(snag) ? snag.photoIds : snag.afterPhotoIds
   return (
@@ -29,7 +31,7 @@ export const SnagRow = memo(function SnagRow({ snag, onPress }: Props): ReactNod
         {photoId !== undefined && <MediaImage mediaId={photoId} width={400} className="flex-1" />}
       </View>
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={maxLineCount}>
           {number !== null && (
             <Text variant="strong" className="text-muted-foreground">{`${number} `}</Text>
           )}

@@ -275,6 +275,6 @@ test("handing over shows the pending approvals and the balance", async () => {
   await chooseHandedOver()
   await pressControl("Continue")
 
-  expect(await screen.findByText("1 pending approval")).toBeOnTheScreen()
+  expect(await screen.findByText("1 approval waiting")).toBeOnTheScreen()
   expect(screen.getByText("Balance 700.00")).toBeOnTheScreen()
 })

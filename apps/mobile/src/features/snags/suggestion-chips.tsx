@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
 
 import { Button } from "@/components/ui/button"
+import { ChipScroller } from "@/components/ui/chip-scroller"
 
-import { ChipScroller } from "./chip-scroller"
 import { matchSuggestions, normalizeName } from "./snag-suggestions"
 
 interface Props {

@@ -5,7 +5,7 @@ import Globe from "lucide-react-native/icons/globe"
 import { type ReactNode, useState } from "react"
 
 import type { Glyph } from "@/components/ui/icon"
-import { ListRow, RowValue } from "@/components/ui/list-row"
+import { ListRow } from "@/components/ui/list-row"
 import { OptionSheet, type SheetOption } from "@/components/ui/option-sheet"
 
 export function formatTimeZone(timeZone: string): string {
@@ -69,11 +69,7 @@ function SelectRow({
   const [isOpen, setIsOpen] = useState(false)
   return (
     <>
-      <ListRow
-        {...rowProps}
-        trailing={<RowValue value={valueLabel} />}
-        onPress={() => setIsOpen(true)}
-      />
+      <ListRow {...rowProps} value={valueLabel} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet
           title={rowProps.title}

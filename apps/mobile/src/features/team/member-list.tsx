@@ -1,7 +1,6 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import { type ReactNode, useState } from "react"
 
-import { Badge } from "@/components/ui/badge"
 import { IconButton } from "@/components/ui/icon-button"
 import { ListRow } from "@/components/ui/list-row"
 import { SettingsSection } from "@/features/settings/settings-layout"
@@ -17,8 +16,7 @@ export function MemberList(): ReactNode {
   const [dialog, setDialog] = useState<MemberDialogState | null>(null)
 
   function renderTrailing(member: Member): ReactNode {
-    if (member.role === "owner") return <Badge label="Owner" />
-    if (!isOwner) return null
+    if (!isOwner || member.role === "owner") return null
     return (
       <IconButton
         glyph={Ellipsis}
@@ -34,7 +32,9 @@ export function MemberList(): ReactNode {
         <ListRow
           key={member.id}
           title={getMemberName(member)}
-          subtitle={member.displayName && member.email}
+          subtitle={[member.role === "owner" && "Owner", member.displayName && member.email]
+            .filter(Boolean)
+            .join(" · ")}
           leading={<MemberAvatar member={member} />}
           trailing={renderTrailing(member)}
         />

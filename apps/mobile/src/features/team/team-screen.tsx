@@ -28,6 +28,7 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
         {
           "Everyone works on every project. Only the owner manages the studio's details, team and plan."
         }
+        {!isOwner && " To leave the studio, ask them to remove you."}
       </Text>
     </SettingsLayout>
   )

@@ -1,15 +1,21 @@
+import Camera from "lucide-react-native/icons/camera"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import Clock from "lucide-react-native/icons/clock"
 import Eye from "lucide-react-native/icons/eye"
+import FileText from "lucide-react-native/icons/file-text"
+import HardHat from "lucide-react-native/icons/hard-hat"
+import House from "lucide-react-native/icons/house"
 import Pencil from "lucide-react-native/icons/pencil"
-import Plus from "lucide-react-native/icons/plus"
+import Stamp from "lucide-react-native/icons/stamp"
 import Trash from "lucide-react-native/icons/trash"
+import Wallet from "lucide-react-native/icons/wallet"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
+import type { RecordType } from "@/api/types"
 import { Badge } from "@/components/ui/badge"
 import { Banner } from "@/components/ui/banner"
-import { Icon } from "@/components/ui/icon"
+import { type Glyph, Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { MediaImage } from "@/features/photos/media-image"
 import { useRecords } from "@/features/workspace/use-records"
@@ -19,7 +25,16 @@ import { DiscardButton } from "./discard-button"
 import { FailureResolver } from "./failure-resolver"
 import { UploadProgress } from "./upload-progress"
 
-const GLYPHS = { create: Plus, update: Pencil, action: Pencil, delete: Trash }
+const GLYPHS: Partial<Record<RecordType, Glyph>> = {
+  project: House,
+  visit: Camera,
+  drawing: FileText,
+  drawingRevision: FileText,
+  approval: Stamp,
+  snag: HardHat,
+  milestone: Wallet,
+  payment: Wallet,
+}
 
 export function UploadRow({ operation }: { operation: Operation }): ReactNode {
   const { title, changeLabel, clientNotice, failure, referenceIds } = operation
@@ -35,11 +50,13 @@ export function UploadRow({ operation }: { operation: Operation }): ReactNode {
           <MediaImage mediaId={photo.mediaId} width={400} className="h-14 w-14 rounded-xl" />
         ) : (
           <View className="h-14 w-14 items-center justify-center rounded-xl bg-muted">
-            <Icon glyph={GLYPHS[operation.kind]} />
+            <Icon
+              glyph={operation.kind === "delete" ? Trash : (GLYPHS[operation.recordType] ?? Pencil)}
+            />
           </View>
         )}
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pb-0.5">
             <Text variant="strong" numberOfLines={2} className="shrink">
               {title}
             </Text>

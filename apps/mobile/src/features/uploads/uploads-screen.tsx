@@ -4,6 +4,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
+import { ListToolbar } from "@/components/layout/list-toolbar"
 import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
 import { ScreenList } from "@/components/layout/screen-list"
@@ -11,7 +12,6 @@ import { Banner, ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { DIMENSION_GUIDES, type Illustration } from "@/components/ui/line-drawing"
-import { Text } from "@/components/ui/text"
 import { QuickVisitButton } from "@/features/visits/quick-visit-button"
 import {
   useRefresh,
@@ -57,10 +57,7 @@ export function UploadsScreen(): ReactNode {
         ListHeaderComponent={
           operations.length > 0 ? (
             <View className="gap-3 pt-1">
-              <View className="flex-row items-center gap-3">
-                <Text variant="secondary" className="flex-1">
-                  {counts.filter(Boolean).join(" · ")}
-                </Text>
+              <ListToolbar summary={counts.filter(Boolean).join(" · ")}>
                 <Button
                   label="Retry all"
                   glyph={RefreshCw}
@@ -69,7 +66,7 @@ export function UploadsScreen(): ReactNode {
                   isBusy={retryAll.isPending}
                   onPress={() => retryAll.run()}
                 />
-              </View>
+              </ListToolbar>
               {isOffline && (
                 <Banner
                   glyph={CloudOff}

@@ -3,10 +3,9 @@ import { type ReactNode, useState } from "react"
 
 import { FormBody } from "@/components/form/form-body"
 import { LeaveDialog } from "@/components/form/leave-guard"
+import { SelectionRow } from "@/components/form/selection-row"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
-import { ListRow } from "@/components/ui/list-row"
-import { Text } from "@/components/ui/text"
 import { ProjectThumbnail } from "@/features/projects/project-cover"
 import { ProjectSheet } from "@/features/projects/project-sheet"
 import { getToday } from "@/lib/dates"
@@ -55,12 +54,11 @@ export function QuickVisitForm({ filing, onReset, ...params }: Props): ReactNode
           />
         }
       >
-        <ListRow
+        <SelectionRow
           title={project?.name ?? "Choose a project"}
           subtitle={describeProjectChoice(visit, filing)}
           leading={<ProjectThumbnail photoId={project?.coverPhotoId ?? null} />}
-          trailing={<Text variant="label">{project ? "Change" : "Choose"}</Text>}
-          className="rounded-xl border-b-0 bg-muted pl-2.5 pr-4"
+          actionLabel={project ? "Change" : "Choose"}
           onPress={() => setOverlay("allProjects")}
         />
         {hasUnsavedSnag && (

@@ -52,8 +52,12 @@ export function VisitScreen({ route, navigation }: ScreenProps<"Visit">): ReactN
       </ScreenHeader>
       <SyncBanner recordId={visitId} className="mx-4 mb-3" />
       <ScrollView contentContainerStyle={{ gap: 16, paddingHorizontal: 16, paddingBottom }}>
+        {visit.note !== "" && (
+          <Text selectable className="pt-2">
+            {visit.note}
+          </Text>
+        )}
         <PhotoGallery photoIds={visit.photoIds} title={title} />
-        {visit.note !== "" && <Text selectable>{visit.note}</Text>}
         <View className="border-t border-border">
           <SwitchRow
             title="Show to client"

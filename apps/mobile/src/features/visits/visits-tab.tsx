@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
 import EyeOff from "lucide-react-native/icons/eye-off"
+import Plus from "lucide-react-native/icons/plus"
 import { memo, type ReactNode, useMemo } from "react"
 import { View } from "react-native"
 
 import { ScreenList } from "@/components/layout/screen-list"
 import { Badge } from "@/components/ui/badge"
+import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { DIMENSION_GUIDES, type Illustration } from "@/components/ui/line-drawing"
 import { Text } from "@/components/ui/text"
@@ -27,6 +29,7 @@ const CAMERA_ILLUSTRATION: Illustration = {
 }
 
 export function VisitsTab({ projectId }: { projectId: string }): ReactNode {
+  const navigation = useNavigation()
   const visits = useProjectRecords("visit", projectId)
   const timeline = useMemo(() => [...visits].sort(compareVisits), [visits])
   return (
@@ -39,8 +42,15 @@ export function VisitsTab({ projectId }: { projectId: string }): ReactNode {
           <EmptyState
             illustration={CAMERA_ILLUSTRATION}
             title="No visits yet"
-            message="Tap Quick visit to add photos and a note. It works without signal."
-          />
+            message="Add photos and a note from the site. It works without signal."
+          >
+            <Button
+              label="New visit"
+              glyph={Plus}
+              className="px-10"
+              onPress={() => navigation.navigate("QuickVisit", { openProjectId: projectId })}
+            />
+          </EmptyState>
         </AfterFirstDownload>
       }
     />
