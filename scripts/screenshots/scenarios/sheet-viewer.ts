@@ -1,12 +1,13 @@
 import type { Driver } from "../driver"
 
 const LONG_PRESS_MS = 1200
+const PAGE_RENDER_TIMEOUT_MS = 90_000
 
 export async function runScenario(driver: Driver): Promise<void> {
   await driver.signIn()
   await driver.pressControl(/^Courtyard House/)
   await driver.pressControl("Drawings", "tab")
-  await driver.waitForText("Available offline")
+  await driver.waitForText("Available offline", PAGE_RENDER_TIMEOUT_MS)
   await driver.captureScreen("drawings-available-offline")
 
   await driver.pressControl(/Ground Floor Plan/)

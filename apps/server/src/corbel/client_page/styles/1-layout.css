@@ -16,8 +16,9 @@ main {
 }
 .brand {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 12px;
+  gap: 8px 12px;
   width: fit-content;
   min-height: 68px;
   padding-block: 8px;
@@ -55,6 +56,11 @@ main {
   gap: 16px 32px;
   margin-block: 32px 20px;
 }
+.long-title {
+  font-size: clamp(1.5rem, 4vw, 2.25rem);
+  line-height: 1.2;
+}
+
 .project-heading p {
   margin-top: 6px;
 }
@@ -74,8 +80,7 @@ main {
 }
 .sections {
   display: grid;
-  grid-template-columns: minmax(0, 720px);
-  justify-content: center;
+  grid-template-columns: minmax(0, 1fr);
   gap: 36px 56px;
   margin-top: 36px;
 }
@@ -107,10 +112,19 @@ section > h2 {
   font-size: 0.75rem;
 }
 @media screen and (min-width: 900px) {
+  .sections {
+    grid-template-columns: 720px;
+    justify-content: center;
+  }
+
   .cover {
     aspect-ratio: 5 / 2;
   }
 }
+@page {
+  margin: 14mm 10mm;
+}
+
 @media print {
   nav,
   .back-link,
@@ -123,6 +137,15 @@ section > h2 {
   }
   section {
     margin-bottom: 32px;
+  }
+
+  .narrow {
+    margin-top: 20px;
+  }
+
+  .page-footer {
+    padding-block: 20px 0;
+    break-inside: avoid;
   }
   h2,
   h3 {

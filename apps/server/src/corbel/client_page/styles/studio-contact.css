@@ -20,3 +20,10 @@
   font-weight: 500;
   text-decoration: none;
 }
+
+@media print {
+  .studio-contact a {
+    padding: 0 16px 0 0;
+    background: none;
+  }
+}

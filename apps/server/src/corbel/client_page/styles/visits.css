@@ -56,6 +56,7 @@
   color: #fff;
   font-size: 1.125rem;
   font-weight: 600;
+  print-color-adjust: exact;
 }
 .photo-list {
   display: grid;
@@ -68,4 +69,10 @@
   border-radius: var(--radius);
   background: var(--muted);
   object-fit: contain;
+}
+
+@media print {
+  .mosaic {
+    aspect-ratio: 3 / 1;
+  }
 }

@@ -1,6 +1,8 @@
 {% extends "branded.html" %}
 {% from "macros.html" import render_photo %}
 
+{% set MAX_LARGE_TITLE_LENGTH = 40 %}
+
 {% block head %}
 {# A row that is painted half-parsed shifts when the rest of it arrives. #}
 <link rel="expect" href="#page-footer" blocking="render">
@@ -18,7 +20,7 @@
 {% block main %}
 <div class="project-heading">
   <div>
-    <h1 dir="auto">{{ link.project.name }}</h1>
+    <h1{% if link.project.name | length > MAX_LARGE_TITLE_LENGTH %} class="long-title"{% endif %} dir="auto">{{ link.project.name }}</h1>
     {% if timeline.visits %}
     <p class="muted">Last site visit {{ timeline.visits[0].date | format_date }}</p>
     {% else %}
