@@ -91,8 +91,7 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">): ReactNode {
       <ScreenList
         data={items}
         renderItem={renderItem}
-        // On a resize during a deferred render, FlashList asks for an index beyond `data`.
-        getItemType={(item: SearchItem | undefined) => item?.kind}
+        getItemType={(item) => item.kind}
         keyboardDismissMode="on-drag"
         onRefresh={useRefresh()}
         ListEmptyComponent={
