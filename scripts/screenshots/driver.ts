@@ -46,7 +46,10 @@ export async function openDriver(
   page.on("pageerror", (error) => console.error(`${scenarioName}:`, error))
   page.on("console", (message) => {
     // Scenarios fail requests on purpose.
-    if (message.type() === "error" && !message.text().startsWith("Failed to load resource"))
+    if (
+      message.type() === "error" &&
+      !/^Failed to load resource|net::ERR_INTERNET_DISCONNECTED/.test(message.text())
+    )
       console.error(`${scenarioName}: ${message.text()}`)
   })
   return new Driver(page, outputDirectory, browser, previewUrl)

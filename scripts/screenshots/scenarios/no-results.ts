@@ -1,4 +1,5 @@
-import { createDrawing } from "../../../testing/drawings"
+import { createDrawing, createRevision } from "../../../testing/drawings"
+import { PHOTO_PATH } from "../../../testing/studio-client"
 import { findRecord, signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
 
@@ -6,8 +7,10 @@ export async function runScenario(driver: Driver): Promise<void> {
   const owner = await signInMember()
   const project = await findRecord(owner, "project", "Courtyard House")
   // Only a long list has a search field.
-  for (let number = 1; number <= 6; number++)
-    await createDrawing(owner, project, { sheetNumber: `S-10${number}` })
+  for (let number = 1; number <= 6; number++) {
+    const drawing = await createDrawing(owner, project, { sheetNumber: `S-10${number}` })
+    await createRevision(owner, drawing, {}, PHOTO_PATH)
+  }
 
   await driver.signIn()
   await driver.pressControl(/^Courtyard House/)

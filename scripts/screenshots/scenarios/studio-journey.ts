@@ -192,7 +192,12 @@ async function addAndRemoveMember(driver: Driver): Promise<void> {
 async function handOverProject(driver: Driver): Promise<void> {
   await driver.pressButtons(/^Banyan House/, "Project options", "Hand over")
   await driver.captureScreen("17-handover-warning")
-  await driver.pressButtons("Continue", "Save changes")
+  // Sharing before the new status has synced would ask for a confirmation.
+  await Promise.all([
+    driver.page.waitForResponse((response) => response.request().method() === "PATCH"),
+    driver.pressButtons("Continue", "Save changes"),
+  ])
+  await driver.captureScreen("18-handover-pack")
   await driver.page.route("**/reports/handover*", async (route) => {
     const response = await route.fetch({ timeout: SYNC_TIMEOUT_MS })
     await writeFile(path.join(driver.outputDirectory, "handover-pack.pdf"), await response.body())
@@ -201,7 +206,7 @@ async function handOverProject(driver: Driver): Promise<void> {
   await driver.pressControl("Share handover pack")
   await driver.findControl("Cancel").waitFor()
   await driver.findControl("Done").click({ timeout: SYNC_TIMEOUT_MS })
-  await driver.captureScreen("18-handed-over")
+  await driver.captureScreen("19-handed-over")
   await driver.pressControl("Back")
-  await driver.captureScreen("19-projects")
+  await driver.captureScreen("20-projects")
 }
