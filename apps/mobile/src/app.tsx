@@ -17,7 +17,6 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: "always", staleTime: Infinity, gcTime: 0, retry: false },
-      mutations: { networkMode: "always", gcTime: 0 },
     },
   })
 }

@@ -1,5 +1,4 @@
-import { useMutation } from "@tanstack/react-query"
-import { useRef } from "react"
+import { useRef, useState } from "react"
 
 import { describeError } from "./errors"
 
@@ -12,26 +11,30 @@ export interface Action<Input = void> {
 
 /** Runs a user's action, ignoring a second press while it runs, and words its error for them. */
 export function useAction<Input = void>(action: (input: Input) => Promise<unknown>): Action<Input> {
+  // Two presses can arrive before a render, so the guard is a ref.
   const isRunning = useRef(false)
-  const mutation = useMutation({
-    async mutationFn(input: Input) {
-      try {
-        await action(input)
-      } catch (cause) {
-        throw new Error(describeError(cause), { cause })
-      } finally {
-        isRunning.current = false
-      }
-    },
-  })
+  const [isPending, setIsPending] = useState(false)
+  const [errorMessage, setErrorMessage] = useState<string | null>(null)
+
+  async function runAction(input: Input): Promise<void> {
+    if (isRunning.current) return
+    isRunning.current = true
+    setIsPending(true)
+    setErrorMessage(null)
+    try {
+      await action(input)
+    } catch (error) {
+      setErrorMessage(describeError(error))
+    } finally {
+      isRunning.current = false
+      setIsPending(false)
+    }
+  }
+
   return {
-    run(input) {
-      if (isRunning.current) return
-      isRunning.current = true
-      mutation.mutate(input)
-    },
-    clearError: mutation.reset,
-    isPending: mutation.isPending,
-    errorMessage: mutation.error?.message ?? null,
+    run: (input) => void runAction(input),
+    clearError: () => setErrorMessage(null),
+    isPending,
+    errorMessage,
   }
 }
