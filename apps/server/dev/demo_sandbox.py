@@ -8,15 +8,13 @@ from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from fastapi.middleware.cors import CORSMiddleware
 from psycopg import sql
 from sqlalchemy import make_url
 
-from corbel.app import create_app
 from corbel.mail.mailer import Mail
+from dev.app import create_development_app
 from dev.databases import connect_to_server, create_temporary_database
 from dev.mailers import RecordingMailer
-from dev.receipts import FakeReceiptVerifier
 from dev.seed.studio import seed_demo_studio
 from dev.server_thread import find_free_port, run_server
 from dev.settings import build_settings
@@ -38,14 +36,7 @@ class FileMailer(RecordingMailer):
 def serve_api(database_url: str, media_directory: Path, mailer: FileMailer) -> Iterator[str]:
     port = find_free_port()
     settings = build_settings(database_url, media_directory, port)
-    app = create_app(settings, mailer, FakeReceiptVerifier())
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origin_regex=r"http://127\.0\.0\.1:\d+",
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["*"],
-    )
+    app = create_development_app(settings, mailer)
     with run_server(app, port) as server_url:
         yield server_url
 

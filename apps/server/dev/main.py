@@ -3,22 +3,16 @@
 import argparse
 import secrets
 import signal
-from contextlib import ExitStack, suppress
-from pathlib import Path
-from tempfile import TemporaryDirectory
+from contextlib import suppress
 
-from fastapi.middleware.cors import CORSMiddleware
-
-from corbel.app import create_app
 from corbel.settings import Settings
+from dev.app import create_development_app
 from dev.databases import (
     SERVER_DIRECTORY,
     create_database,
-    create_temporary_database,
     migrate_database,
 )
 from dev.mailers import RecordingMailer
-from dev.receipts import FakeReceiptVerifier
 from dev.seed.studio import DEMO_EMAIL, seed_demo_studio
 from dev.server_thread import run_server
 from dev.settings import build_settings
@@ -28,15 +22,7 @@ DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 
 def serve_demo(settings: Settings, host: str, port: int) -> None:
     mailer = RecordingMailer()
-    app = create_app(settings, mailer, FakeReceiptVerifier())
-    # The app's browser preview has Metro's origin.
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["*"],
-    )
+    app = create_development_app(settings, mailer)
     with run_server(app, port, host) as server_url:
         projects = seed_demo_studio(server_url, mailer, settings.database_url)
         mailer.is_printing = True
@@ -52,19 +38,13 @@ def run_development_server() -> None:
     parser = argparse.ArgumentParser()
     parser.add_argument("--host", default="0.0.0.0", help="the default admits phones on the LAN")
     parser.add_argument("--port", type=int, default=8000)
-    parser.add_argument("--temporary", action="store_true", help="discard all data on exit")
     arguments = parser.parse_args()
     signal.signal(signal.SIGTERM, signal.default_int_handler)
 
-    with suppress(KeyboardInterrupt), ExitStack() as stack:
-        if arguments.temporary:
-            database_url = stack.enter_context(create_temporary_database())
-            media_directory = Path(stack.enter_context(TemporaryDirectory()))
-        else:
-            database_url = create_database(get_checkout_database_name())
-            migrate_database(database_url)
-            media_directory = DATA_DIRECTORY / "media"
-        settings = build_settings(database_url, media_directory, arguments.port)
+    database_url = create_database(get_checkout_database_name())
+    migrate_database(database_url)
+    settings = build_settings(database_url, DATA_DIRECTORY / "media", arguments.port)
+    with suppress(KeyboardInterrupt):
         serve_demo(settings, arguments.host, arguments.port)
 
 
