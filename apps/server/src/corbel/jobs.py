@@ -1,5 +1,6 @@
 """Background jobs. Every worker runs each job, so a job claims its rows with SKIP LOCKED."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
@@ -58,6 +59,9 @@ async def run_job(job: Job, context: AppContext) -> None:
         await job(context)
     except UNAVAILABILITY_ERRORS as error:
         logger.warning("job=%s failed and will be repeated: %s", job.__name__, error.args[0])
+    except asyncio.CancelledError:
+        # Only a shutdown cancels a job, and APScheduler would log that as a crash.
+        logger.info("job=%s was interrupted and resumes at the next start", job.__name__)
 
 
 @asynccontextmanager
