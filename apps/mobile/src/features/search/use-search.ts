@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react"
+import { useMemo, useState } from "react"
 
 import { useRecords } from "@/features/workspace/use-records"
 import type { LocalRecord } from "@/sync/record-view"
@@ -12,7 +12,6 @@ import {
 } from "./search-rules"
 
 const COLLAPSED_RESULT_COUNT = 4
-const DEBOUNCE_DELAY_MS = 80
 
 export type SearchResult = {
   [Type in SearchType]: { type: Type; record: LocalRecord<Type> }
@@ -33,7 +32,6 @@ interface Search {
 export function useSearch(): Search {
   const [query, setQuery] = useState("")
   const [expandedTypes, setExpandedTypes] = useState<SearchType[]>([])
-  const [searchedQuery, setSearchedQuery] = useState("")
   const project = useRecords("project")
   const visit = useRecords("visit")
   const drawing = useRecords("drawing")
@@ -41,10 +39,7 @@ export function useSearch(): Search {
   const snag = useRecords("snag")
 
   // FlashList mutates its layouts while rendering, so `useDeferredValue` would corrupt them.
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchedQuery(query.trim()), DEBOUNCE_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [query])
+  const searchedQuery = query.trim()
 
   const items = useMemo(() => {
     if (searchedQuery === "") return []
