@@ -14,13 +14,17 @@ interface Variant {
   colorScheme: "light" | "dark"
 }
 
-/** The theme changes no layout, so each width is captured in one theme. The default is last. */
+/** A scenario continues in the last variant. */
 const PHONE_VARIANTS: Variant[] = [
+  { width: 320, height: 568, colorScheme: "light" },
   { width: 320, height: 568, colorScheme: "dark" },
+  { width: 390, height: 844, colorScheme: "dark" },
   { width: 390, height: 844, colorScheme: "light" },
 ]
 const PAGE_VARIANTS: Variant[] = [
+  { width: 1440, height: 900, colorScheme: "dark" },
   { width: 1440, height: 900, colorScheme: "light" },
+  { width: 768, height: 1024, colorScheme: "light" },
   { width: 768, height: 1024, colorScheme: "dark" },
   ...PHONE_VARIANTS,
 ]
@@ -136,7 +140,7 @@ export class Driver {
     )
   }
 
-  /** Captures the app at 320 points in dark, and at 390 in light. */
+  /** Captures the app at 320 and 390 points, in light and dark. */
   async captureScreen(name: string): Promise<void> {
     for (const variant of PHONE_VARIANTS) await this.captureVariant(name, variant)
   }
