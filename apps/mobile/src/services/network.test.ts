@@ -5,6 +5,8 @@ import { deviceNetwork } from "./network"
 
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }))
 
+const CELLULAR_STATE = { type: "CELLULAR", isConnected: true, isInternetReachable: true }
+
 function subscribeToConnectivity() {
   const listener = jest.fn()
   const remove = jest.fn()
@@ -29,6 +31,27 @@ test.each([
   emitNetworkState(state)
 
   expect(listener).toHaveBeenCalledWith(expectedValue)
+})
+
+test("a repeated network state does not count as a reconnect", () => {
+  const { listener, emitNetworkState } = subscribeToConnectivity()
+
+  emitNetworkState({ ...CELLULAR_STATE })
+  emitNetworkState({ ...CELLULAR_STATE })
+
+  expect(listener).toHaveBeenCalledTimes(1)
+})
+
+test.each([
+  ["another network type", { type: "WIFI" }],
+  ["restored internet access", { isInternetReachable: false }],
+])("%s counts as a reconnect", (_name, difference) => {
+  const { listener, emitNetworkState } = subscribeToConnectivity()
+
+  emitNetworkState({ ...CELLULAR_STATE, ...difference })
+  emitNetworkState(CELLULAR_STATE)
+
+  expect(listener.mock.calls).toEqual([[true], [true]])
 })
 
 test("only a return to the foreground counts as a reconnect", () => {

@@ -1,5 +1,6 @@
-import { addNetworkStateListener } from "expo-network"
+import { addNetworkStateListener, type NetworkState } from "expo-network"
 import { AppState } from "react-native"
+import { shallow } from "zustand/shallow"
 
 export interface Network {
   fetch(input: Request, init: RequestInit): Promise<Response>
@@ -12,8 +13,14 @@ export const deviceNetwork: Network = {
   fetch: (input, init) => fetch(input, init),
   openSocket: (url) => new WebSocket(url),
   subscribeToConnectivity(listener) {
+    let previousState: NetworkState | null = null
     const subscriptions = [
-      addNetworkStateListener((state) => listener(state.isConnected !== false)),
+      addNetworkStateListener((state) => {
+        // Android repeats the state whenever a capability changes, such as the bandwidth estimate.
+        if (shallow(state, previousState)) return
+        previousState = state
+        listener(state.isConnected !== false)
+      }),
       // Android does not report a network that was only blocked while the app was in the background.
       AppState.addEventListener("change", (state) => {
         if (state === "active") listener(true)
