@@ -2,6 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { render } from "@testing-library/react-native"
 import { Platform } from "react-native"
 
+import { Theme } from "@/theme/theme"
+
 import { deviceDatePicker } from "./date-picker"
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -12,7 +14,11 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 /** Returns the options that the platform's picker received. */
 function openCalendar(props) {
-  render(<deviceDatePicker.Calendar date="2026-12-08" onDismiss={() => {}} {...props} />)
+  render(
+    <Theme name="dark">
+      <deviceDatePicker.Calendar date="2026-12-08" onDismiss={() => {}} {...props} />
+    </Theme>,
+  )
   const picker = Platform.OS === "android" ? DateTimePickerAndroid.open : DateTimePicker
   return picker.mock.lastCall[0]
 }
@@ -33,4 +39,8 @@ test("a choice late in the evening stays on its local day", () => {
   openCalendar({ onSelect }).onValueChange({}, new Date(2026, 11, 1, 23, 30))
 
   expect(onSelect).toHaveBeenCalledWith("2026-12-01")
+})
+
+test("an inline calendar takes its screen's theme, and a dialog keeps the system's", () => {
+  expect(openCalendar().themeVariant).toBe(Platform.select({ ios: "dark" }))
 })

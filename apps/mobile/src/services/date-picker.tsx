@@ -5,6 +5,7 @@ import { type ComponentType, type ReactNode, useEffect, useEffectEvent } from "r
 import { Platform } from "react-native"
 
 import { formatIsoDate } from "@/lib/dates"
+import { useThemeName } from "@/theme/theme"
 
 /** Dates are `YYYY-MM-DD` in the phone's calendar. */
 export interface CalendarProps {
@@ -37,7 +38,9 @@ interface PickerOptions {
 }
 
 function IosCalendar(props: CalendarProps): ReactNode {
-  return <DateTimePicker {...buildPickerOptions(props)} display="inline" />
+  // The camera screen is dark even when the system is light.
+  const themeName = useThemeName()
+  return <DateTimePicker {...buildPickerOptions(props)} display="inline" themeVariant={themeName} />
 }
 
 function AndroidCalendar(props: CalendarProps): ReactNode {
