@@ -2,6 +2,7 @@ import { setStringAsync } from "expo-clipboard"
 import { shareAsync } from "expo-sharing"
 import { Share } from "react-native"
 
+import appConfig from "../../app.json"
 import { deviceSharing } from "./sharing"
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }))
@@ -19,6 +20,10 @@ test("a file is shared with its MIME type", async () => {
   await deviceSharing.shareFile("file:///plan.pdf", "application/pdf")
 
   expect(shareAsync).toHaveBeenCalledWith("file:///plan.pdf", { mimeType: "application/pdf" })
+})
+
+test("the share sheet's Save Image has the usage text without which iOS ends the app", () => {
+  expect(appConfig.expo.ios.infoPlist).toHaveProperty("NSPhotoLibraryAddUsageDescription")
 })
 
 test("text is copied to the clipboard", async () => {
