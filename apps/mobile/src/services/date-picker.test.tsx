@@ -2,8 +2,6 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { render } from "@testing-library/react-native"
 import { Platform } from "react-native"
 
-import { Theme } from "@/theme/theme"
-
 import { deviceDatePicker } from "./date-picker"
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -14,11 +12,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 /** Returns the options that the platform's picker received. */
 function openCalendar(props) {
-  render(
-    <Theme name="dark">
-      <deviceDatePicker.Calendar date="2026-12-08" onDismiss={() => {}} {...props} />
-    </Theme>,
-  )
+  render(<deviceDatePicker.Calendar date="2026-12-08" onDismiss={() => {}} {...props} />)
   const picker = Platform.OS === "android" ? DateTimePickerAndroid.open : DateTimePicker
   return picker.mock.lastCall[0]
 }
@@ -42,5 +36,5 @@ test("a choice late in the evening stays on its local day", () => {
 })
 
 test("an inline calendar takes its screen's theme, and a dialog keeps the system's", () => {
-  expect(openCalendar().themeVariant).toBe(Platform.select({ ios: "dark" }))
+  expect(openCalendar({ themeName: "dark" }).themeVariant).toBe(Platform.select({ ios: "dark" }))
 })

@@ -5,12 +5,13 @@ import { type ComponentType, type ReactNode, useEffect, useEffectEvent } from "r
 import { Platform } from "react-native"
 
 import { formatIsoDate } from "@/lib/dates"
-import { useThemeName } from "@/theme/theme"
 
 /** Dates are `YYYY-MM-DD` in the phone's calendar. */
 export interface CalendarProps {
   date: string
   maxDate?: string
+  /** The screen's theme, for a calendar in place. The camera is dark even on a light system. */
+  themeName: "light" | "dark"
   onSelect: (date: string) => void
   onDismiss: () => void
 }
@@ -38,9 +39,13 @@ interface PickerOptions {
 }
 
 function IosCalendar(props: CalendarProps): ReactNode {
-  // The camera screen is dark even when the system is light.
-  const themeName = useThemeName()
-  return <DateTimePicker {...buildPickerOptions(props)} display="inline" themeVariant={themeName} />
+  return (
+    <DateTimePicker
+      {...buildPickerOptions(props)}
+      display="inline"
+      themeVariant={props.themeName}
+    />
+  )
 }
 
 function AndroidCalendar(props: CalendarProps): ReactNode {

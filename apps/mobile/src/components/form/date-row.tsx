@@ -11,6 +11,7 @@ import { FieldError } from "@/components/ui/text-field"
 import { formatDayAndDate, getToday } from "@/lib/dates"
 import type { CalendarProps } from "@/services/date-picker"
 import { useServices } from "@/services/services-context"
+import { useThemeName } from "@/theme/theme"
 
 interface Props {
   label: string
@@ -24,11 +25,13 @@ interface Props {
 
 export function DateRow({ label, date, maxDate, error, onChange, onClear }: Props): ReactNode {
   const { datePicker } = useServices()
+  const themeName = useThemeName()
   const [isOpen, setIsOpen] = useState(false)
   const value = date ? formatDayAndDate(date) : "Not set"
   const calendarProps: CalendarProps = {
     date: date ?? getToday(),
     maxDate,
+    themeName,
     onDismiss: () => setIsOpen(false),
     onSelect(selectedDate) {
       setIsOpen(false)
