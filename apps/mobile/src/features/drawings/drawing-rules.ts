@@ -39,12 +39,26 @@ export interface DrawingSummary {
 
 /** Returns the drawings in sheet order. `revisions` has its unconfirmed records in outbox order. */
 export function summarizeDrawings(drawings: Drawing[], revisions: Revision[]): DrawingSummary[] {
-  const revisionsByDrawingId = new Map(drawings.map(({ id }) => [id, [] as Revision[]]))
-  for (const revision of revisions) revisionsByDrawingId.get(revision.drawingId)?.push(revision)
-  return drawings
+  const sortedDrawings = drawings
     .map((drawing) => ({ drawing, sortKey: buildSortKey(drawing) }))
     .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
-    .map(({ drawing }) => summarizeDrawing(drawing, revisionsByDrawingId.get(drawing.id) ?? []))
+    .map(({ drawing }) => drawing)
+  return buildSummaries(sortedDrawings, revisions)
+}
+
+/** Returns the drawings that `isListed` accepts, without the cost of sorting them. */
+export function selectListedDrawings(drawings: Drawing[], revisions: Revision[]): Drawing[] {
+  return buildSummaries(drawings, revisions)
+    .filter(isListed)
+    .map(({ drawing }) => drawing)
+}
+
+function buildSummaries(drawings: Drawing[], revisions: Revision[]): DrawingSummary[] {
+  const revisionsByDrawingId = new Map(drawings.map(({ id }) => [id, [] as Revision[]]))
+  for (const revision of revisions) revisionsByDrawingId.get(revision.drawingId)?.push(revision)
+  return drawings.map((drawing) =>
+    summarizeDrawing(drawing, revisionsByDrawingId.get(drawing.id) ?? []),
+  )
 }
 
 function summarizeDrawing(drawing: Drawing, allRevisions: Revision[]): DrawingSummary {

@@ -1,5 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { setImmediate } from "node:timers/promises"
+
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { createDrawing, createRevision } from "@testing/drawings"
 import { launchApp, pressControl, setUpStudio } from "@tests/app-driver"
+import { create } from "react-test-renderer"
 
 async function searchOffline(query, notes) {
   const { owner, project, phone } = await setUpStudio()
@@ -42,4 +46,41 @@ test("a search without results says what to try", async () => {
   await searchOffline("granite", [])
 
   expect(await screen.findByText(/try fewer words/)).toBeOnTheScreen()
+})
+
+test("a drawing without a revision is not a result", async () => {
+  const { owner, project, phone } = await setUpStudio()
+  await createRevision(owner, await createDrawing(owner, project))
+  await createDrawing(owner, project, { sheetNumber: "A-102", title: "First Floor Plan" })
+  launchApp(phone)
+  await pressControl("Search")
+
+  fireEvent.changeText(await screen.findByRole("searchbox"), "floor")
+
+  await screen.findByText(/Ground Floor Plan/)
+  expect(screen.queryAllByText(/First Floor Plan/).length).toBe(0)
+})
+
+/** Reports a new size to every ancestor of `element`, as an update that interrupts a render. */
+function resizeAncestors(element, height) {
+  create(null).unstable_flushSync(() => {
+    for (let node = element; node; node = node.parent)
+      node.props.onLayout?.({ nativeEvent: { layout: { width: 390, height } } })
+  })
+}
+
+test("the list can resize while a longer query shrinks its results", async () => {
+  await searchOffline("courtyard", Array(4).fill("Courtyard paving laid."))
+  const heading = await screen.findByText("Visits")
+
+  // `fireEvent` would finish a deferred render inside act(), before a resize could interrupt it.
+  screen.getByRole("searchbox").props.onChangeText("courtyard paving")
+  // Each resize restarts a deferred render, so the growing interval interrupts it at each stage.
+  for (let tickCount = 1; tickCount <= 10; tickCount++) {
+    for (let tick = 0; tick < tickCount; tick++) await setImmediate()
+    resizeAncestors(heading, 500 + tickCount)
+  }
+
+  await waitFor(() => expect(screen.getAllByRole("heading").length).toBe(1))
+  expect(screen.getAllByText(/paving laid/)).toHaveLength(4)
 })

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react"
 
+import { useListedDrawings } from "@/features/drawings/use-drawings"
 import { useRecords } from "@/features/workspace/use-records"
 import type { LocalRecord } from "@/sync/record-view"
 
@@ -34,7 +35,7 @@ export function useSearch(): Search {
   const [expandedTypes, setExpandedTypes] = useState<SearchType[]>([])
   const project = useRecords("project")
   const visit = useRecords("visit")
-  const drawing = useRecords("drawing")
+  const drawing = useListedDrawings()
   const approval = useRecords("approval")
   const snag = useRecords("snag")
 
