@@ -14,7 +14,7 @@ import { AfterFirstDownload } from "@/features/workspace/first-download"
 import { useRecord } from "@/features/workspace/use-records"
 import { useRefresh } from "@/features/workspace/use-sync-status"
 
-import { isNewerThan, useActivity } from "./use-activity"
+import { isNewerThan, isUnread, useActivity } from "./use-activity"
 
 const BELL_ILLUSTRATION: Illustration = {
   outline: "M54 68h72l-10-14V36a26 26 0 0 0-52 0v18zM90 10V2M79 68a11 11 0 0 0 22 0",
@@ -22,7 +22,7 @@ const BELL_ILLUSTRATION: Illustration = {
 }
 
 export function ActivityScreen(): ReactNode {
-  const { entries, readUntil, setReadUntil } = useActivity()
+  const { entries, readUntil, readIds, setReadUntil } = useActivity()
   const isFocused = useIsFocused()
   const highlightAfter = useValueAtOpening(readUntil)
   const [latest] = entries
@@ -38,7 +38,7 @@ export function ActivityScreen(): ReactNode {
       <ScreenList
         data={entries}
         renderItem={({ item }) => (
-          <ActivityRow entry={item} isUnread={isNewerThan(item, highlightAfter)} />
+          <ActivityRow entry={item} isNew={isUnread(item, highlightAfter, readIds)} />
         )}
         onRefresh={useRefresh()}
         ListEmptyComponent={
@@ -65,8 +65,8 @@ function useValueAtOpening(value: string | undefined): string | undefined {
   return valueAtOpening
 }
 
-function ActivityRow({ entry, isUnread }: { entry: Approval; isUnread: boolean }): ReactNode {
+function ActivityRow({ entry, isNew }: { entry: Approval; isNew: boolean }): ReactNode {
   const project = useRecord("project", entry.projectId)
   const caption = [project?.name, entry.responderName].filter(Boolean).join(" · ")
-  return <ApprovalRow approval={entry} caption={caption} isUnread={isUnread} />
+  return <ApprovalRow approval={entry} caption={caption} isUnread={isNew} />
 }

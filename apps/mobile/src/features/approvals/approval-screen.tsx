@@ -7,6 +7,7 @@ import { ScreenHeader } from "@/components/layout/screen-header"
 import { useBottomClearance } from "@/components/layout/screen-list"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
+import { useMarkEntryRead } from "@/features/activity/use-activity"
 import { getMemberName } from "@/features/team/team-rules"
 import { QuickVisitButton } from "@/features/visits/quick-visit-button"
 import { DeletedRecordScreen } from "@/features/workspace/deleted-record-screen"
@@ -27,6 +28,7 @@ export function ApprovalScreen({ route }: ScreenProps<"Approval">): ReactNode {
   const approval = useRecord("approval", route.params.approvalId)
   const project = useRecord("project", approval?.projectId)
   const requester = useRecord("member", approval?.createdBy)
+  useMarkEntryRead(approval)
 
   if (!approval || !project) return <DeletedRecordScreen noun="request" />
   const chosenLabel = findChosenLabel(approval)
