@@ -11,8 +11,17 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.captureScreen("studio-details")
   await driver.pressControl("Close")
 
-  await driver.pressControl(/^Team/)
+  await captureLeaving(driver)
+  await driver.pressControl("Leave studio")
+  await driver.captureScreen("leave-as-owner")
+  await driver.pressControl("Open Team")
   await driver.captureScreen("team")
+  await driver.pressControl(/^Options for the invitation/)
+  await driver.captureScreen("invitation-options")
+  await driver.pressControl("Invite again")
+  await driver.captureScreen("invite-again")
+  await driver.pressControl("Send invitation")
+  await driver.waitForText("Invitation sent")
   await driver.pressControl("Options for Arjun Nair")
   await driver.pressControl("Remove from studio")
   await driver.pressControl("Remove")
@@ -36,4 +45,19 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.capturePage("client-page-contact")
   await driver.pressControl("Privacy", "link")
   await driver.capturePage("privacy")
+}
+
+async function captureLeaving(driver: Driver): Promise<void> {
+  const member = await driver.openDevice()
+  await member.signIn("teammate@example.com")
+  await member.waitForText("Courtyard House")
+  await member.pressButtons("Menu", "Settings", "Leave studio")
+  await member.captureScreen("leave-studio")
+  await member.setOffline(true)
+  await member.pressButtons("Close", /^Arjun Nair/)
+  await member.fillField("Display name", "Arjun K. Nair")
+  await member.pressButtons("Save changes", "Leave studio", "Leave anyway")
+  await member.waitForText("This needs a connection")
+  await member.captureScreen("leave-studio-offline")
+  await member.page.close()
 }

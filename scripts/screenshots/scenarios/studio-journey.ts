@@ -21,7 +21,7 @@ export async function runScenario(driver: Driver): Promise<void> {
   await requestMarbleChoice(driver)
   await logSnagsOffline(driver)
   await recordPartPayments(driver)
-  await addAndRemoveMember(driver)
+  await joinAndLeaveAsMember(driver)
   await handOverProject(driver)
 }
 
@@ -160,7 +160,7 @@ async function recordPartPayments(driver: Driver): Promise<void> {
   await driver.pressButtons("Back", "Back")
 }
 
-async function addAndRemoveMember(driver: Driver): Promise<void> {
+async function joinAndLeaveAsMember(driver: Driver): Promise<void> {
   await driver.pressButtons("Menu", "Settings", /^Team/, "Invite someone")
   await driver.fillField("Their email", MEMBER_EMAIL)
   await driver.pressControl("Send invitation")
@@ -180,11 +180,13 @@ async function addAndRemoveMember(driver: Driver): Promise<void> {
   await member.waitForText("Closed on site")
   await waitForSync(member)
 
-  await driver.pressButtons(`Options for ${MEMBER_EMAIL}`, "Remove from studio", "Remove")
-  await driver.pressControl("Regenerate links")
-  await member.waitForText("You're no longer in this studio", SYNC_TIMEOUT_MS)
-  await member.captureScreen("15-member-removed")
+  await member.openApp()
+  await member.pressButtons("Menu", "Settings", "Leave studio", "Leave")
+  await member.waitForText("You've left Atelier Nine", SYNC_TIMEOUT_MS)
+  await member.captureScreen("15-member-left")
   await member.page.close()
+  await driver.pressButtons(/^Regenerate client links/, "Regenerate links")
+  await driver.waitForText("New links ready to share")
   await driver.pressButtons("Back", "Menu", "Projects")
   await driver.captureScreen("16-owner-projects")
 }

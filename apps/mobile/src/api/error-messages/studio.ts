@@ -1,6 +1,5 @@
 export const STUDIO_MESSAGES: Record<string, string> = {
   already_in_team: "This person is already in your team.",
-  already_invited: "This person already has an invitation. Cancel it to send a new one.",
   invalid_receipt: "The store didn't confirm this purchase. It may have expired.",
   member_removed: "This person is no longer in your team.",
   owner_cannot_leave: "You own this studio. Make someone else the owner first.",

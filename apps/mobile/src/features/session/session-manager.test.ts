@@ -123,6 +123,22 @@ test("work kept at sign-out is named and removed once its membership has ended",
   expect([...phone.storage.values.keys()].join()).not.toContain(owner.memberId)
 })
 
+test("leaving the studio names the work that never synced", async () => {
+  const { owner, project, phone, manager } = await setUpSession()
+  await manager.signOut()
+  const workspace = await signIn(manager, await owner.createTeammate())
+  phone.network.interceptRequests("POST /media", () => Promise.reject(new Error("Upload failed")))
+  await saveVisit({ phone, project, workspace }, { date: "2020-03-04", photoCount: 1 })
+
+  await manager.leaveStudio("Studio Verandah")
+
+  expect(manager.store.getState()).toEqual({
+    status: "membershipEnded",
+    unsyncedTitles: ["Visit on 4 Mar 2020"],
+    departedStudioName: "Studio Verandah",
+  })
+})
+
 describe("when the membership has ended", () => {
   async function endMembership() {
     const context = await setUpSession()

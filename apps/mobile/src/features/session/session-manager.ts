@@ -24,7 +24,7 @@ export type SessionState =
   | { status: "signedOut"; expiredEmail?: string }
   | { status: "withoutStudio"; email: string; token: string; api: ApiConnection }
   | { status: "ready"; workspace: Workspace; token: string; api: ApiConnection }
-  | { status: "membershipEnded"; unsyncedTitles: string[] }
+  | { status: "membershipEnded"; unsyncedTitles: string[]; departedStudioName?: string }
   | { status: "dataDeleted"; scope: DeletionScope }
 
 /** Signs in and out, and opens the signed-in member's workspace. */
@@ -97,6 +97,21 @@ export class SessionManager {
       if (!("api" in state)) return
       await state.api.client.DELETE(`/${scope}`)
       await this.closeSession({ status: "dataDeleted", scope })
+    })
+  }
+
+  /** Runs in the queue for the same reason as `deleteData`. */
+  leaveStudio(studioName: string): Promise<void> {
+    return this.enqueue(async () => {
+      const state = this.store.getState()
+      if (state.status !== "ready") return
+      const params = { path: { member_id: state.workspace.membership.memberId } }
+      await state.api.client.DELETE("/members/{member_id}", { params })
+      await this.closeSession({
+        status: "membershipEnded",
+        unsyncedTitles: listUnsyncedTitles(state.workspace),
+        departedStudioName: studioName,
+      })
     })
   }
 

@@ -1,5 +1,6 @@
 import { PlanScreen } from "@/features/plans/plan-screen"
 import { InviteScreen } from "@/features/team/invite-screen"
+import { LeaveStudioScreen } from "@/features/team/leave-studio-screen"
 import { TeamScreen } from "@/features/team/team-screen"
 import type { RouteDefinition } from "@/lib/routes"
 
@@ -13,6 +14,7 @@ declare global {
       DeleteData: undefined
       DisplayName: undefined
       Invite: undefined
+      LeaveStudio: undefined
       Plan: undefined
       StudioDetails: undefined
       Team: undefined
@@ -24,6 +26,7 @@ export const settingsRoutes: RouteDefinition[] = [
   { name: "DeleteData", component: DeleteDataScreen, presentation: "modal" },
   { name: "DisplayName", component: DisplayNameScreen, presentation: "modal" },
   { name: "Invite", component: InviteScreen, presentation: "modal" },
+  { name: "LeaveStudio", component: LeaveStudioScreen, presentation: "modal" },
   { name: "Plan", component: PlanScreen, presentation: "card" },
   { name: "StudioDetails", component: StudioDetailsScreen, presentation: "modal" },
   { name: "Team", component: TeamScreen, presentation: "card" },

@@ -6,6 +6,8 @@ import type { ReactNode } from "react"
 import { countActiveProjects, describeUsage, PLAN_NAMES } from "@/features/plans/plan-rules"
 import { formatTimeZone } from "@/features/studio/region-rows"
 import { StudioLogo } from "@/features/studio/studio-logo"
+import { LeaveStudioRow } from "@/features/team/leave-studio-row"
+import { isExpired } from "@/features/team/team-rules"
 import { useActiveMembers, useIsOwner } from "@/features/team/use-team"
 import { AfterFirstDownload } from "@/features/workspace/first-download"
 import { useRecords, useStudio } from "@/features/workspace/use-records"
@@ -18,7 +20,7 @@ export function StudioSection(): ReactNode {
   const studio = useStudio()
   const isOwner = useIsOwner()
   const memberLabel = formatCount(useActiveMembers().length, "member")
-  const invitationCount = useRecords("invitation").length
+  const invitationCount = useRecords("invitation").filter((item) => !isExpired(item)).length
   const activeCount = countActiveProjects(useRecords("project"))
   if (!studio) return <AfterFirstDownload shape="row">{null}</AfterFirstDownload>
   const region = `${studio.currency} · ${formatTimeZone(studio.timeZone)}`
@@ -43,6 +45,7 @@ export function StudioSection(): ReactNode {
         glyph={Layers}
         onPress={() => navigation.navigate("Plan")}
       />
+      <LeaveStudioRow studioName={studio.name} />
     </SettingsSection>
   )
 }

@@ -30,8 +30,8 @@ export function InviteScreen(): ReactNode {
         onSubmitEditing={() => save.run()}
       />
       <Text variant="secondary">
-        They join by signing in to Corbel with this address. Members can see and edit every project,
-        including its fees and client link.
+        They join by signing in to Corbel with this address within 14 days. Members can see and edit
+        every project, including its fees and client link.
       </Text>
     </SettingsFormLayout>
   )

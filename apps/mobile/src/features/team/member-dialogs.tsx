@@ -4,12 +4,10 @@ import type { ReactNode } from "react"
 
 import { ActionSheet } from "@/components/ui/action-sheet"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
-import { showToast } from "@/components/ui/toast"
-import { useRecords } from "@/features/workspace/use-records"
-import { formatCount } from "@/lib/text"
 
+import { RegenerateLinksDialog } from "./client-links"
 import { getMemberName, type Member } from "./team-rules"
-import { useTeamActions } from "./use-team"
+import { useLinkCount, useTeamActions } from "./use-team"
 
 export interface MemberDialogState {
   step: "menu" | "transfer" | "remove" | "links"
@@ -23,8 +21,8 @@ interface Props {
 }
 
 export function MemberDialog({ state: { step, member }, onOpen, onClose }: Props): ReactNode {
-  const { removeMember, transferOwnership, regenerateLinks } = useTeamActions()
-  const linkCount = useRecords("project").filter(({ isConfirmed }) => isConfirmed).length
+  const { removeMember, transferOwnership } = useTeamActions()
+  const linkCount = useLinkCount()
   const name = getMemberName(member)
   switch (step) {
     case "menu":
@@ -71,18 +69,6 @@ export function MemberDialog({ state: { step, member }, onOpen, onClose }: Props
         />
       )
     case "links":
-      return (
-        <ConfirmDialog
-          title="Regenerate your client links?"
-          message={`${name} has been removed, but may still have your ${formatCount(linkCount, "client link")}. If you regenerate, you'll need to send each client their new link.`}
-          confirmLabel="Regenerate links"
-          cancelLabel="Keep links"
-          onConfirm={async () => {
-            await regenerateLinks()
-            showToast("New links ready to share")
-          }}
-          onClose={onClose}
-        />
-      )
+      return <RegenerateLinksDialog removedMemberName={name} onClose={onClose} />
   }
 }

@@ -1,6 +1,7 @@
 import type { Records } from "@/api/types"
 
 export type Member = Records["member"]
+export type Invitation = Records["invitation"]
 
 /** A member who has deleted their data has neither a display name nor an email. */
 export function getMemberName({ displayName, email }: Member): string {
@@ -16,4 +17,8 @@ export function listActiveMembers(members: Member[]): Member[] {
         Number(second.role === "owner") - Number(first.role === "owner") ||
         getMemberName(first).localeCompare(getMemberName(second)),
     )
+}
+
+export function isExpired({ expiresAt }: Invitation): boolean {
+  return Date.parse(expiresAt) <= Date.now()
 }

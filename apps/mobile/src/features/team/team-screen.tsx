@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text"
 import { SettingsLayout } from "@/features/settings/settings-layout"
 import type { ScreenProps } from "@/lib/routes"
 
+import { ClientLinksSection } from "./client-links"
 import { InvitationList } from "./invitation-list"
 import { MemberList } from "./member-list"
 import { useIsOwner } from "./use-team"
@@ -28,8 +29,8 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">): ReactNode {
         {
           "Everyone works on every project. Only the owner manages the studio's details, team and plan."
         }
-        {!isOwner && " To leave the studio, ask them to remove you."}
       </Text>
+      {isOwner && <ClientLinksSection />}
     </SettingsLayout>
   )
 }

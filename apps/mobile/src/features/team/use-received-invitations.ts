@@ -35,7 +35,7 @@ export function useReceivedInvitations(api: ApiConnection, email: string): Recei
     }
     if (await manager.refreshMembership()) return
     await refetch()
-    showToast("That invitation has been cancelled")
+    showToast("That invitation is no longer open")
   }
 
   return { invitations: data ?? [], isLoading: !isFetched, joinStudio }

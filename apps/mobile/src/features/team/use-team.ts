@@ -12,6 +12,11 @@ export function useActiveMembers(): Member[] {
   return listActiveMembers(useRecords("member"))
 }
 
+/** A project has a client link once it has synced. */
+export function useLinkCount(): number {
+  return useRecords("project").filter(({ isConfirmed }) => isConfirmed).length
+}
+
 interface TeamActions {
   inviteMember: (invitationId: string, email: string) => Promise<void>
   cancelInvitation: (invitationId: string) => Promise<void>

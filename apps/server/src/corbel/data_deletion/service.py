@@ -11,7 +11,7 @@ from corbel.projects.service import list_projects
 from corbel.studios.models import Member, Studio
 from corbel.sync.sequencing import lock_studio
 from corbel.sync.writes import begin_write
-from corbel.team.members import reject_owner_removal
+from corbel.team.members import enqueue_departure_mail, reject_owner_removal
 from corbel.team.models import Invitation
 
 
@@ -36,6 +36,7 @@ async def delete_personal_data(session: AsyncSession, identity: Identity) -> Non
     await lock_studios_of_email(session, identity.email)
     if member := await lock_membership(session, identity):
         reject_owner_removal(member)
+        await enqueue_departure_mail(session, member.studio_id, "A member")
     await erase_personal_details(session, identity.email)
     await delete_account(session, identity.account_id)
 

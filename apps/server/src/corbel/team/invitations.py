@@ -1,13 +1,14 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.auth.service import Identity, lock_membership
 from corbel.context import AppContext
 from corbel.database import get_current_time
 from corbel.errors import ConflictError, RateLimitError
+from corbel.formatting import format_local_date
 from corbel.hashing import compute_keyed_hash
 from corbel.mail.mailer import Mail
 from corbel.mail.queue import enqueue_mail
@@ -17,7 +18,7 @@ from corbel.studios.service import add_member
 from corbel.sync.deletion import delete_record
 from corbel.sync.sequencing import lock_studio
 from corbel.sync.writes import StudioWrite, build_not_found_error
-from corbel.team.models import Invitation, SentInvitation
+from corbel.team.models import INVITATION_LIFETIME, Invitation, SentInvitation
 from corbel.team.schemas import InvitationCreate, ReceivedInvitationRead
 
 MAX_DAILY_INVITATIONS_PER_STUDIO = 20
@@ -28,7 +29,10 @@ RATE_LIMIT_WINDOW = timedelta(days=1)
 async def create_invitation(
     write: StudioWrite, settings: Settings, body: InvitationCreate
 ) -> Invitation:
-    """Invite `body.email`. The result does not reveal whether that address has an account."""
+    """Invite `body.email`, replacing its earlier invitation.
+
+    The result does not reveal whether that address has an account.
+    """
     write.require_owner()
     if existing_invitation := await write.find_record(Invitation, body.id):
         return existing_invitation
@@ -36,13 +40,13 @@ async def create_invitation(
     is_active = Member.auth_subject.is_not(None)
     if await write.session.scalar(select(Member).filter_by(**fields).where(is_active)):
         raise ConflictError("already_in_team", f"email={body.email} is a member of the studio")
-    if await write.session.scalar(select(Invitation).filter_by(**fields)):
-        raise ConflictError("already_invited", f"email={body.email} has an open invitation")
     await consume_rate_limit(write, compute_keyed_hash(settings, "invitation", body.email))
 
-    invitation = Invitation(id=body.id, **fields)
+    if earlier_id := await write.session.scalar(select(Invitation.id).filter_by(**fields)):
+        await delete_record(write, Invitation, earlier_id)
+    invitation = Invitation(id=body.id, created_at=get_current_time(), **fields)
     write.session.add(invitation)
-    enqueue_mail(write.session, write.studio.id, build_invitation_mail(write, body.email))
+    enqueue_mail(write.session, write.studio.id, build_invitation_mail(write, invitation))
     return invitation
 
 
@@ -70,16 +74,19 @@ async def delete_expired_invitation_hashes(context: AppContext) -> None:
         await session.execute(delete(SentInvitation).where(SentInvitation.created_at < cutoff))
 
 
-def build_invitation_mail(write: StudioWrite, email: str) -> Mail:
+def build_invitation_mail(write: StudioWrite, invitation: Invitation) -> Mail:
+    expiry_date = format_local_date(invitation.expires_at, write.studio.time_zone)
     return Mail(
-        recipient=email,
+        recipient=invitation.email,
         subject=f"Join {write.studio.name} on Corbel",
         body=(
             f"{write.member.email} has invited you to join {write.studio.name} on Corbel, "
             "the studio's site diary.\n\n"
-            f"Open the Corbel app, sign in as {email} and choose Join.\n\n"
+            f"Open the Corbel app, sign in as {invitation.email} and choose Join.\n\n"
+            f"This invitation expires after {INVITATION_LIFETIME.days} days, on {expiry_date}. "
+            "If you miss it, ask them to invite you again.\n\n"
             "You can be in one studio at a time. If you're already in another, leave it first "
-            "with Delete my data in Settings.\n"
+            "with Leave studio in Settings.\n"
             "If you weren't expecting this, you can ignore this email.\n"
         ),
     )
@@ -90,6 +97,11 @@ async def cancel_invitation(write: StudioWrite, invitation_id: UUID) -> None:
     await delete_record(write, Invitation, invitation_id)
 
 
+def build_open_invitation_filter(email: str) -> ColumnElement[bool]:
+    cutoff = get_current_time() - INVITATION_LIFETIME
+    return (Invitation.email == email) & (Invitation.created_at > cutoff)
+
+
 async def list_received_invitations(
     session: AsyncSession, email: str
 ) -> list[ReceivedInvitationRead]:
@@ -97,7 +109,7 @@ async def list_received_invitations(
         select(Invitation.id, Studio.name.label("studio_name"), Member.email.label("owner_email"))
         .join(Studio, Studio.id == Invitation.studio_id)
         .join(Member, Member.studio_id == Studio.id)
-        .where(Invitation.email == email, Member.role == MemberRole.OWNER)
+        .where(build_open_invitation_filter(email), Member.role == MemberRole.OWNER)
         .order_by(Invitation.created_at.desc())
     )
     return [ReceivedInvitationRead.model_validate(row) for row in rows]
@@ -106,7 +118,8 @@ async def list_received_invitations(
 async def accept_invitation(
     session: AsyncSession, identity: Identity, invitation_id: UUID
 ) -> Member:
-    query = select(Invitation.studio_id).filter_by(id=invitation_id, email=identity.email)
+    is_open = build_open_invitation_filter(identity.email)
+    query = select(Invitation.studio_id).filter_by(id=invitation_id).where(is_open)
     studio_id = await session.scalar(query)
     studio = await lock_studio(session, studio_id) if studio_id else None
     # The invitation can be cancelled while this transaction waits for the lock.

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
@@ -7,13 +7,19 @@ from sqlalchemy.orm import Mapped, mapped_column
 from corbel.database import Base, get_current_time
 from corbel.sync.models import StudioRecord
 
+INVITATION_LIFETIME = timedelta(days=14)
+
 
 class Invitation(StudioRecord):
-    """An open invitation. Accepting or cancelling it deletes the row."""
+    """An open or expired invitation. Accepting, cancelling or replacing it deletes the row."""
 
     __tablename__ = "invitations"
 
     email: Mapped[str] = mapped_column(index=True)
+
+    @property
+    def expires_at(self) -> datetime:
+        return self.created_at + INVITATION_LIFETIME
 
 
 class SentInvitation(Base):

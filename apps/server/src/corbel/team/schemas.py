@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -25,6 +26,7 @@ class InvitationCreate(RequestModel):
 
 class InvitationRead(RecordRead):
     email: str
+    expires_at: datetime
 
 
 class ReceivedInvitationRead(ApiModel):
