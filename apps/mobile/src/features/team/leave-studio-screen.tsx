@@ -20,7 +20,7 @@ import { useAction } from "@/lib/use-action"
 
 const CONSEQUENCES: ListRowProps[] = [
   { glyph: LogOut, title: "You lose access on every device" },
-  { glyph: Archive, title: "What you logged stays, with your name on it" },
+  { glyph: Archive, title: "What you logged stays, under your name" },
   {
     glyph: Smartphone,
     title: "Anything unsaved or unsynced is lost",

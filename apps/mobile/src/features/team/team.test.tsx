@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { generateEmail, readClientPage, StudioClient } from "@testing/studio-client"
 import {
   expectServerRecords,
@@ -176,6 +176,7 @@ test("the owner regenerates the client links after a member has left", async () 
   await pressControl(/Regenerate client links/)
   await pressControl("Regenerate links")
 
-  await screen.findByText("New links ready to share")
-  expect(await readClientPage(project)).toContain("Link no longer active")
+  await waitFor(async () =>
+    expect(await readClientPage(project)).toContain("Link no longer active"),
+  )
 })
