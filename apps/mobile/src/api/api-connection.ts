@@ -123,7 +123,10 @@ export class ApiConnection {
   private async sendRequest(request: Request): Promise<Response> {
     const { status, body } = await this.runTransfer(async (signal) => {
       const response = await this.services.network.fetch(request, { signal })
-      return { status: response.status, headers: response.headers, body: await response.text() }
+      const text = await response.text()
+      // On Android, `text()` resolves with a partial body when the connection drops.
+      if (response.ok && text) JSON.parse(text)
+      return { status: response.status, headers: response.headers, body: text }
     })
     return new Response(body || null, { status })
   }
@@ -144,10 +147,12 @@ export class ApiConnection {
 
     let error: ApiError | null
     try {
-      const result = await transfer(controller.signal, () => {
+      const response = transfer(controller.signal, () => {
         cancelTimeout()
         cancelTimeout = startTimeout()
       })
+      // On iOS, a body that fails before its first read never settles, even after an abort.
+      const result = await Promise.race([response, rejectOnAbort(controller.signal)])
       error = findResponseError(result)
       if (!error) return result
     } catch (cause) {
@@ -164,6 +169,12 @@ export class ApiConnection {
     if (!this.isClosed) this.onError?.(error)
     throw error
   }
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener("abort", () => reject(new Error("The signal was aborted"))),
+  )
 }
 
 /** Returns the body of a `client` call. An error response has already rejected. */

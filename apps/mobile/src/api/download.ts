@@ -37,11 +37,18 @@ export async function storeResponseBody(
       byteCount += bytes.length
       onProgress(Math.min(byteCount / totalByteCount, 1))
     }
+    // On Android, a body that fails before its first read ends without an error.
+    if (byteCount < totalByteCount && hasDecodedLength(response))
+      throw new Error(`The body ended at byteCount=${byteCount} of ${totalByteCount}`)
     await runStorageStep(() => writer.commitFile())
   } catch (error) {
     await Promise.allSettled([reader.cancel(), writer.discardFile()])
     throw error
   }
+}
+
+function hasDecodedLength({ headers }: Response): boolean {
+  return headers.has("Content-Length") && !headers.has("Content-Encoding")
 }
 
 /** Keeps a full disk from being reported as a lost connection. */
