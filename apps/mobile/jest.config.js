@@ -25,6 +25,8 @@ function createProject(platform) {
       "^@tests/(.*)$": "<rootDir>/tests/$1",
       "^@testing/(.*)$": "<rootDir>/../../testing/$1",
     },
+    // Each lookup of a global in Jest's sandbox is slow, and React makes many for every element.
+    sandboxInjectedGlobals: ["Array", "Error", "Map", "Math", "Object", "Set", "String", "Symbol"],
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`],
   }
