@@ -3,6 +3,7 @@ import { findLatestCode, readMail } from "@testing/sandbox"
 import { StudioClient } from "@testing/studio-client"
 
 import { App } from "@/app"
+import { hideToast } from "@/components/ui/toast"
 
 import { TestPhone } from "./phone/test-phone"
 import { WAIT_TIMEOUT_MS } from "./wait"
@@ -10,6 +11,8 @@ import { WAIT_TIMEOUT_MS } from "./wait"
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS })
 
 export function launchApp(phone) {
+  // A new process has no toast, but Jest keeps module state between the tests of a file.
+  hideToast()
   render(<App services={phone.createServices()} />)
 }
 

@@ -18,13 +18,17 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message)
 }
 
+export function hideToast(): void {
+  useToastStore.setState({ toast: null })
+}
+
 export function Toast(): ReactNode {
   const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET
   const toast = useToastStore((state) => state.toast)
 
   useEffect(() => {
     if (!toast) return
-    const timer = setTimeout(() => useToastStore.setState({ toast: null }), TOAST_DURATION_MS)
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS)
     return () => clearTimeout(timer)
   }, [toast])
 
