@@ -1,17 +1,10 @@
 import { NavigationContext } from "@react-navigation/native"
 import { Portal, PortalHost } from "@rn-primitives/portal"
-import {
-  createContext,
-  type ReactNode,
-  use,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useMemo,
-  useState,
-} from "react"
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native"
+import { createContext, type ReactNode, use, useEffect, useId, useMemo, useState } from "react"
+import { Keyboard, Pressable, StyleSheet, View } from "react-native"
 import Animated, { FadeIn } from "react-native-reanimated"
+
+import { useAndroidBack } from "@/lib/use-android-back"
 
 interface OverlayHostValue {
   hostName: string
@@ -56,7 +49,7 @@ export function Overlay({ onClose, children }: Props): ReactNode {
   const host = use(OverlayHostContext)
   if (!host) throw new Error("Overlay was rendered outside OverlayHost")
 
-  const handleBack = useEffectEvent(() => {
+  useAndroidBack(() => {
     // An overlay stays mounted under a screen that it opened.
     if (navigation?.isFocused() === false) return false
     onClose()
@@ -68,12 +61,6 @@ export function Overlay({ onClose, children }: Props): ReactNode {
     host.changeOpenCount(1)
     return () => host.changeOpenCount(-1)
   }, [host])
-
-  useEffect(() => {
-    if (Platform.OS !== "android") return
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBack())
-    return () => subscription.remove()
-  }, [])
 
   return (
     <Portal name={name} hostName={host.hostName}>

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 import { findLatestCode, readMail } from "@testing/sandbox"
 import { generateEmail, StudioClient } from "@testing/studio-client"
 import {
@@ -10,7 +10,9 @@ import {
   setUpStudio,
   signIn,
 } from "@tests/app-driver"
+import { addCleanup } from "@tests/cleanup"
 import { TestPhone } from "@tests/phone/test-phone"
+import { BackHandler, Platform } from "react-native"
 
 async function requestCode() {
   const email = generateEmail()
@@ -37,6 +39,17 @@ test("acceptance 1: a new account sets up its studio and sees the empty state", 
   await pressControl("Create studio")
 
   expect(await screen.findByText("Create your first project")).toBeOnTheScreen()
+})
+
+test("Android's back button returns from the code to the email", async () => {
+  const platform = jest.replaceProperty(Platform, "OS", "android")
+  addCleanup(() => platform.restore())
+  const addListener = jest.spyOn(BackHandler, "addEventListener")
+  const email = await requestCode()
+
+  act(() => addListener.mock.lastCall[1]())
+
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue(email)
 })
 
 test("a new studio takes the phone's currency and time zone", async () => {

@@ -6,6 +6,7 @@ import { Screen } from "@/components/layout/screen"
 import { ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { CorbelMark } from "@/components/ui/corbel-mark"
+import { useAndroidBack } from "@/lib/use-android-back"
 
 import { CodeStep } from "./code-step"
 import { EmailStep } from "./email-step"
@@ -15,6 +16,10 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
   const [email, setEmail] = useState(expiredEmail ?? "")
   const [isCodeSent, setIsCodeSent] = useState(false)
   const openPrivacyPage = usePrivacyPage()
+  useAndroidBack(() => {
+    setIsCodeSent(false)
+    return isCodeSent
+  })
   return (
     <Screen>
       <FormBody>
