@@ -1,21 +1,24 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
 
-from corbel.subprocesses import SubprocessError, SubprocessTimeoutError, run_module_blocking
+from corbel.subprocesses import SubprocessError, SubprocessTimeoutError, run_module
 
 TIMEOUT = timedelta(seconds=30)
 
 
 def test_module_output_is_returned():
-    assert b"January 2027" in run_module_blocking("calendar", "2027", "1", timeout=TIMEOUT)
+    assert b"January 2027" in asyncio.run(run_module("calendar", "2027", "1", timeout=TIMEOUT))
 
 
 def test_failure_names_the_module_and_its_exit_status():
     with pytest.raises(SubprocessError, match="module=calendar exited with status=2"):
-        run_module_blocking("calendar", "not-a-year", timeout=TIMEOUT)
+        asyncio.run(run_module("calendar", "not-a-year", timeout=TIMEOUT))
 
 
 def test_module_is_killed_after_its_timeout():
     with pytest.raises(SubprocessTimeoutError):
-        run_module_blocking("timeit", "import time; time.sleep(60)", timeout=timedelta(seconds=0.2))
+        asyncio.run(
+            run_module("timeit", "import time; time.sleep(60)", timeout=timedelta(seconds=0.2))
+        )

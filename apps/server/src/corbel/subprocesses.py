@@ -27,11 +27,6 @@ async def run_module(module: str, *arguments: str | Path, timeout: timedelta) ->
     return await asyncio.wrap_future(EXECUTOR.submit(execute_module, module, arguments, timeout))
 
 
-def run_module_blocking(module: str, *arguments: str | Path, timeout: timedelta) -> bytes:
-    """Do what `run_module` does, for a caller in a worker thread."""
-    return EXECUTOR.submit(execute_module, module, arguments, timeout).result()
-
-
 def execute_module(module: str, arguments: tuple[str | Path, ...], timeout: timedelta) -> bytes:
     try:
         result = subprocess.run(

@@ -16,7 +16,7 @@ from tests.drawings.factories import (
 from tests.factories import decode_response_image, encode_image
 from tests.utilities import get_error, wait_until
 
-LARGE_PNG = encode_image(Image.new("RGB", (1000, 700)), "PNG", compress_level=0)
+LARGE_PNG = encode_image(Image.new("RGB", (2000, 1500)), "PNG", compress_level=0)
 REFUSED_FILES = {
     "truncated large image": (LARGE_PNG[:-500_000], "damaged_file"),
     "password": (build_encrypted_pdf(), "password_protected"),
@@ -100,4 +100,4 @@ def test_image_keeps_its_resolution_and_loses_its_gps_tags(owner, project, image
 def test_large_image_keeps_its_resolution(owner, project):
     revision = issue_drawing(owner, project, LARGE_PNG)
 
-    assert decode_response_image(owner.get(revision["fileUrl"])).size == (1000, 700)
+    assert decode_response_image(owner.get(revision["fileUrl"])).size == (2000, 1500)

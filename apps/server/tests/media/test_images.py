@@ -1,6 +1,11 @@
-import pytest
-from PIL import ExifTags, Image, ImageCms
+from io import BytesIO
 
+import pytest
+from PIL import ExifTags, Image, ImageChops, ImageCms
+
+from corbel.media import images
+from corbel.media.image_conversion import is_small_image
+from corbel.media.processing import ImageKind
 from dev.api_client import generate_id
 from tests.factories import build_photo, decode_response_image, encode_image
 from tests.utilities import get_error
@@ -78,6 +83,24 @@ def test_embedded_profile_is_converted_to_srgb(publish_photo):
     content = encode_image(Image.new("RGB", (8, 8), "blue"), icc_profile=red_blue_swapped)
 
     assert publish_photo(content).getpixel((4, 4)) == RED
+
+
+@pytest.mark.parametrize("max_long_edge", [300, 130])
+def test_strips_join_without_seams(monkeypatch, max_long_edge):
+    monkeypatch.setattr(images, "STRIP_PIXEL_COUNT", 7000)
+    expected = NOISE.resize((max_long_edge, max_long_edge), Image.Resampling.LANCZOS)
+
+    image = images.decode_image(BytesIO(encode_image(NOISE, "PNG")), max_long_edge)
+
+    assert ImageChops.difference(image, expected).convert("L").getextrema()[1] <= 1
+
+
+@pytest.mark.parametrize("is_progressive", [False, True])
+def test_photo_from_the_app_needs_no_subprocess(tmp_path, is_progressive):
+    path = tmp_path / "photo"
+    path.write_bytes(encode_image(Image.new("RGB", (2048, 1536)), progressive=is_progressive))
+
+    assert is_small_image(ImageKind.PHOTO, path)
 
 
 def test_small_photo_is_not_upscaled(publish_photo):

@@ -6,14 +6,13 @@ import aiofiles.os
 from anyio import to_thread
 
 from corbel.errors import InvalidInputError, NotFoundError, UnavailableError
-from corbel.media.downscaling import downscale_image
+from corbel.media.image_conversion import convert_image
 from corbel.media.models import Media
 from corbel.media.pdfs import PDF_MIME, render_pdf_page
-from corbel.media.service import PROCESSING_LIMITER
-from corbel.media.storage import MediaStorage, flush_directory
+from corbel.media.processing import PAGE_LONG_EDGE, ImageKind
+from corbel.media.storage import FULL_SIZE_FILE_NAME, MediaStorage, flush_directory
 from corbel.subprocesses import SubprocessError, SubprocessTimeoutError
 
-PAGE_LONG_EDGE = 4096
 PAGE_MIME = "image/webp"
 
 
@@ -47,8 +46,8 @@ async def render_page(source_path: Path, mime: str, page_number: int, output_pat
             max_widths = {output_path: PAGE_LONG_EDGE}
             await render_pdf_page(source_path, page_number - 1, PAGE_LONG_EDGE, max_widths)
         else:
-            arguments = (source_path, output_path, PAGE_LONG_EDGE)
-            await to_thread.run_sync(downscale_image, *arguments, limiter=PROCESSING_LIMITER)
+            await convert_image(ImageKind.PAGE, source_path, output_path.parent)
+            await aiofiles.os.rename(output_path.with_name(FULL_SIZE_FILE_NAME), output_path)
     except SubprocessTimeoutError as error:
         detail = f"rendering page_number={page_number} exceeded its timeout"
         raise UnavailableError("server_error", detail) from error

@@ -1,54 +1,105 @@
 """Decoding of uploaded images into upright sRGB pixels without metadata."""
 
 import math
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from io import BytesIO
+from tempfile import SpooledTemporaryFile
 from typing import BinaryIO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from corbel.errors import InvalidInputError
+from corbel.schemas import MEGABYTE
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "HEIF")
-MAX_MEGAPIXELS = 110
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+STRIP_PIXEL_COUNT = 4_000_000
+MAX_SPOOL_MEMORY_BYTE_COUNT = 16 * MEGABYTE
+# The Lanczos filter reads this many output rows' worth of source on each side of a row.
+LANCZOS_RADIUS = 3
+
+Size = tuple[int, int]
 
 register_heif_opener()
-# check_pixel_count applies the limit instead, with an error that names it.
+# corbel.media.image_limits applies the limit instead, with an error that names it.
 Image.MAX_IMAGE_PIXELS = None
 
 
-def decode_image(source: BinaryIO, max_long_edge: int) -> Image.Image:
-    """Return `source` as an RGB or RGBA image, downscaled to at most `max_long_edge` pixels."""
+@contextmanager
+def translate_decoder_errors() -> Iterator[None]:
     try:
-        image: Image.Image = Image.open(source, formats=ACCEPTED_FORMATS)
-        check_pixel_count(image)
-        scale = min(1, max_long_edge / max(image.size))
-        image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
-        image.load()
-        ImageOps.exif_transpose(image, in_place=True)
+        yield
     except UnidentifiedImageError as error:
         detail = f"file is not an image in one of the formats {', '.join(ACCEPTED_FORMATS)}"
         raise InvalidInputError("unsupported_file", detail) from error
     except (OSError, EOFError, SyntaxError, ValueError, RuntimeError) as error:
-        raise InvalidInputError(
-            "damaged_file", f"image is truncated or corrupt: {error}"
-        ) from error
-
-    icc_profile = image.info.get("icc_profile")
-    image = convert_to_8_bit(image)
-    image.thumbnail((max_long_edge, max_long_edge), Image.Resampling.LANCZOS)
-    image = convert_to_srgb(image, icc_profile)
-    image.info.clear()
-    return image
+        detail = f"image is truncated or corrupt: {error}"
+        raise InvalidInputError("damaged_file", detail) from error
 
 
-def check_pixel_count(image: Image.Image) -> None:
-    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-        size = f"{image.width}x{image.height}"
-        detail = f"image size={size} exceeds the limit of {MAX_MEGAPIXELS} megapixels"
-        raise InvalidInputError("too_many_pixels", detail)
+def open_image(source: BinaryIO) -> Image.Image:
+    """Parse the header of `source`, without decoding its pixels."""
+    with translate_decoder_errors():
+        return Image.open(source, formats=ACCEPTED_FORMATS)
+
+
+def decode_image(
+    source: BinaryIO, max_long_edge: int, keeps_transparency: bool = False
+) -> Image.Image:
+    """Return `source` in mode RGB or RGBA, downscaled to at most `max_long_edge` pixels.
+
+    Each Pillow operation copies its input, so the image is converted in strips. The strips are
+    spooled, so that the decoded source is freed before the result is allocated.
+    """
+    image = open_image(source)
+    size = fit_size(image.size, (max_long_edge, max_long_edge))
+    with translate_decoder_errors():
+        image.draft(None, size)
+        image.load()
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    mode = "RGBA" if keeps_transparency and image.has_transparency_data else "RGB"
+
+    with SpooledTemporaryFile(MAX_SPOOL_MEMORY_BYTE_COUNT) as spool:
+        for strip in convert_strips(image, size):
+            output = strip.convert(mode) if mode == "RGBA" else flatten_transparency(strip)
+            spool.write(output.tobytes())
+        del image
+        spool.seek(0)
+        result = Image.new(mode, size)
+        row_count = STRIP_PIXEL_COUNT // result.width
+        for top in range(0, result.height, row_count):
+            strip_size = (result.width, min(row_count, result.height - top))
+            pixels = spool.read(math.prod(strip_size) * len(mode))
+            result.paste(Image.frombytes(mode, strip_size, pixels), (0, top))
+
+    result.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(result, in_place=True)
+    return result
+
+
+def fit_size(size: Size, max_size: Size) -> Size:
+    """Return `size` scaled down to fit in `max_size`."""
+    scale = min(1, max_size[0] / size[0], max_size[1] / size[1])
+    return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
+
+
+def convert_strips(image: Image.Image, size: Size) -> Iterator[Image.Image]:
+    """Yield `image` at `size` in sRGB, as horizontal strips from top to bottom."""
+    width, height = size
+    scale = image.height / height
+    margin = math.ceil(LANCZOS_RADIUS * scale) if size != image.size else 0
+    row_count = math.ceil(STRIP_PIXEL_COUNT / image.width / scale)
+    for top in range(0, height, row_count):
+        bottom = min(top + row_count, height)
+        source_top, source_bottom = (row * image.height / height for row in (top, bottom))
+        crop_top = max(0, math.floor(source_top) - margin)
+        crop_bottom = min(image.height, math.ceil(source_bottom) + margin)
+        strip = convert_to_8_bit(image.crop((0, crop_top, image.width, crop_bottom)))
+        box = (0, source_top - crop_top, image.width, source_bottom - crop_top)
+        strip = strip.resize((width, bottom - top), Image.Resampling.LANCZOS, box)
+        yield convert_to_srgb(strip, image.info.get("icc_profile"))
 
 
 def convert_to_8_bit(image: Image.Image) -> Image.Image:

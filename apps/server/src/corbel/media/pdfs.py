@@ -5,13 +5,10 @@ import re
 from datetime import timedelta
 from pathlib import Path
 
+from anyio import to_thread
+
 from corbel.errors import InvalidInputError, UnavailableError
-from corbel.subprocesses import (
-    SubprocessError,
-    SubprocessTimeoutError,
-    run_module,
-    run_module_blocking,
-)
+from corbel.subprocesses import SubprocessError, SubprocessTimeoutError, run_module
 
 PDF_MIME = "application/pdf"
 MAX_PAGE_COUNT = 500
@@ -22,12 +19,12 @@ TRAILER_BYTE_COUNT = 1024 * 1024
 OBJECT_HEADER_PATTERN = re.compile(rb"\d\s\d{1,5}\sobj")
 
 
-def validate_pdf(path: Path) -> int:
-    """Return the page count of a complete PDF that opens without a password. Blocks."""
-    if is_truncated(path):
+async def validate_pdf(path: Path) -> int:
+    """Return the page count of a complete PDF that opens without a password."""
+    if await to_thread.run_sync(is_truncated, path):
         raise InvalidInputError("damaged_file", "PDF is truncated: it does not end with %%EOF")
     try:
-        output = run_module_blocking(WORKER_MODULE, "inspect", path, timeout=INSPECTION_TIMEOUT)
+        output = await run_module(WORKER_MODULE, "inspect", path, timeout=INSPECTION_TIMEOUT)
     except SubprocessTimeoutError as error:
         raise UnavailableError("processing_failed", str(error)) from error
     except SubprocessError as error:

@@ -1,20 +1,30 @@
-"""Conversion of an upload into the files that are stored for it."""
+"""Conversion of an image into the files that are stored for it."""
 
 import math
 from collections.abc import Callable
 from dataclasses import dataclass
+from enum import StrEnum
 from pathlib import Path
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
-from corbel.media.images import decode_image, encode_jpeg, flatten_transparency
+from corbel.media.images import decode_image, encode_jpeg, fit_size
 from corbel.media.storage import FULL_SIZE_FILE_NAME, VariantWidth, get_file_name
-from corbel.schemas import MEGABYTE
 
 PHOTO_LONG_EDGE = 2048
 LOGO_LONG_EDGE = 1024
+PAGE_LONG_EDGE = 4096
+MAX_JPEG_EDGE = 65_500
 CROP_ASPECT_RATIO = 4 / 3
+PNG_SIGNATURE = b"\x89PNG"
+
+
+class ImageKind(StrEnum):
+    PHOTO = "photo"
+    LOGO = "logo"
+    DRAWING = "drawing"
+    PAGE = "page"
 
 
 @dataclass(frozen=True)
@@ -25,15 +35,8 @@ class FileProperties:
     page_count: int = 1
 
 
-@dataclass(frozen=True)
-class Processor:
-    max_byte_count: int
-    # Runs in a worker thread, with the upload and the output directory.
-    write_files: Callable[[BinaryIO, Path], FileProperties]
-
-
 def write_photo_files(source: BinaryIO, output_directory: Path) -> FileProperties:
-    image = flatten_transparency(decode_image(source, PHOTO_LONG_EDGE))
+    image = decode_image(source, PHOTO_LONG_EDGE)
     (output_directory / FULL_SIZE_FILE_NAME).write_bytes(encode_jpeg(image, quality=82))
     write_variants(image, output_directory)
     if image.height >= image.width:
@@ -42,10 +45,29 @@ def write_photo_files(source: BinaryIO, output_directory: Path) -> FilePropertie
 
 
 def write_logo_files(source: BinaryIO, output_directory: Path) -> FileProperties:
-    image = decode_image(source, LOGO_LONG_EDGE)
+    image = decode_image(source, LOGO_LONG_EDGE, keeps_transparency=True)
     image.save(output_directory / FULL_SIZE_FILE_NAME, "PNG")
     write_variants(image, output_directory)
     return FileProperties("image/png", image.width, image.height)
+
+
+def write_drawing_files(source: BinaryIO, output_directory: Path) -> FileProperties:
+    is_png = source.read(len(PNG_SIGNATURE)) == PNG_SIGNATURE
+    image = decode_image(source, MAX_JPEG_EDGE)
+    path = output_directory / FULL_SIZE_FILE_NAME
+    if is_png:
+        image.save(path, "PNG", compress_level=3)
+    else:
+        # Chroma subsampling would blur thin coloured lines.
+        path.write_bytes(encode_jpeg(image, quality=95, subsampling="4:4:4"))
+    write_variants(image, output_directory)
+    return FileProperties("image/png" if is_png else "image/jpeg", image.width, image.height)
+
+
+def write_page_file(source: BinaryIO, output_directory: Path) -> FileProperties:
+    image = decode_image(source, PAGE_LONG_EDGE)
+    image.save(output_directory / FULL_SIZE_FILE_NAME, "WEBP", quality=80, method=2)
+    return FileProperties("image/webp", image.width, image.height)
 
 
 def get_cropped_file_name(width: VariantWidth) -> str:
@@ -63,11 +85,16 @@ def write_variants(
     output_directory: Path,
     get_name: Callable[[VariantWidth], str] = get_file_name,
 ) -> None:
-    variant = image.copy()
+    variant = image
     for width in sorted(VariantWidth, reverse=True):
-        variant.thumbnail((width, PHOTO_LONG_EDGE), Image.Resampling.LANCZOS)
+        size = fit_size(image.size, (width, PHOTO_LONG_EDGE))
+        variant = variant.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
         variant.save(output_directory / get_name(width), "WEBP", quality=70, method=2)
 
 
-PHOTO_PROCESSOR = Processor(30 * MEGABYTE, write_photo_files)
-LOGO_PROCESSOR = Processor(30 * MEGABYTE, write_logo_files)
+FILE_WRITERS: dict[ImageKind, Callable[[BinaryIO, Path], FileProperties]] = {
+    ImageKind.PHOTO: write_photo_files,
+    ImageKind.LOGO: write_logo_files,
+    ImageKind.DRAWING: write_drawing_files,
+    ImageKind.PAGE: write_page_file,
+}

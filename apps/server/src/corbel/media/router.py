@@ -14,9 +14,8 @@ from corbel.media.schemas import MediaRead, MediaUpload
 from corbel.media.storage import VariantWidth
 from corbel.media.upload_form import MULTIPART_OVERHEAD, read_upload_form
 from corbel.reports.photo_cache import cache_snag_photo
-from corbel.schemas import MEGABYTE
 
-MAX_UPLOAD_BODY_SIZE = 200 * MEGABYTE + MULTIPART_OVERHEAD
+MAX_UPLOAD_BODY_SIZE = service.MAX_DRAWING_BYTE_COUNT + MULTIPART_OVERHEAD
 
 router = APIRouter(prefix="/media", tags=["media"])
 

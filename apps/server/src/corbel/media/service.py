@@ -1,19 +1,22 @@
 """Storage and lookup of uploads."""
 
 import hashlib
+import shutil
 from pathlib import Path
+from typing import BinaryIO
 from uuid import UUID
 
-from anyio import CapacityLimiter, to_thread
+from anyio import to_thread
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from corbel.context import AppContext
 from corbel.errors import ContentTooLargeError, InvalidInputError, NotFoundError
 from corbel.media.attachments import find_removed_media_ids
-from corbel.media.drawing_files import DRAWING_PROCESSOR
+from corbel.media.drawing_files import process_drawing_file
+from corbel.media.image_conversion import convert_image
 from corbel.media.models import OWNER_TABLE_NAMES, Media, OwnerType
-from corbel.media.processing import LOGO_PROCESSOR, PHOTO_PROCESSOR, Processor
+from corbel.media.processing import FileProperties, ImageKind
 from corbel.media.schemas import MediaUpload
 from corbel.media.storage import FULL_SIZE_FILE_NAME, flush_directory
 from corbel.schemas import MEGABYTE
@@ -21,28 +24,16 @@ from corbel.studios.models import Member
 from corbel.studios.service import set_logo
 from corbel.sync.writes import StudioWrite, begin_write
 
-# Bounds the memory that decoded images occupy in one worker.
-PROCESSING_LIMITER = CapacityLimiter(3)
-
-PROCESSORS: dict[str, Processor] = {
-    OwnerType.STUDIO_LOGO: LOGO_PROCESSOR,
-    OwnerType.DRAWING_REVISION: DRAWING_PROCESSOR,
-}
-
-
-def get_processor(owner_type: str) -> Processor:
-    return PROCESSORS.get(owner_type, PHOTO_PROCESSOR)
+MAX_PHOTO_BYTE_COUNT = 30 * MEGABYTE
+MAX_DRAWING_BYTE_COUNT = 200 * MEGABYTE
 
 
 async def store_upload(context: AppContext, member: Member, upload: MediaUpload) -> Media:
     """Store `upload`. A known id returns the stored media unchanged."""
-    processor = get_processor(upload.owner_type)
-    check_byte_count(upload.file.size or 0, processor.max_byte_count)
+    check_byte_count(upload.file.size or 0, upload.owner_type)
     storage = context.media_storage
     async with storage.create_staging_directory() as directory:
-        media = await to_thread.run_sync(
-            process_upload, processor, upload, directory, limiter=PROCESSING_LIMITER
-        )
+        media = await process_upload(upload, directory)
         media.studio_id = member.studio_id
         async with context.session_factory.begin() as session:
             write = await begin_write(session, member)
@@ -60,7 +51,9 @@ async def store_upload(context: AppContext, member: Member, upload: MediaUpload)
     return media
 
 
-def check_byte_count(byte_count: int, max_byte_count: int) -> None:
+def check_byte_count(byte_count: int, owner_type: str) -> None:
+    is_drawing = owner_type == OwnerType.DRAWING_REVISION
+    max_byte_count = MAX_DRAWING_BYTE_COUNT if is_drawing else MAX_PHOTO_BYTE_COUNT
     if byte_count == 0:
         raise InvalidInputError("empty_file", "file is empty")
     if byte_count > max_byte_count:
@@ -68,10 +61,25 @@ def check_byte_count(byte_count: int, max_byte_count: int) -> None:
         raise ContentTooLargeError("file_too_large", detail)
 
 
-def process_upload(processor: Processor, upload: MediaUpload, output_directory: Path) -> Media:
-    properties = processor.write_files(upload.file.file, output_directory)
-    flush_directory(output_directory)
+async def process_upload(upload: MediaUpload, output_directory: Path) -> Media:
+    # A subprocess cannot read the spooled upload. A conversion overwrites this copy.
     path = output_directory / FULL_SIZE_FILE_NAME
+    await to_thread.run_sync(copy_to_path, upload.file.file, path)
+    if upload.owner_type == OwnerType.DRAWING_REVISION:
+        properties = await process_drawing_file(path)
+    else:
+        kind = ImageKind.LOGO if upload.owner_type == OwnerType.STUDIO_LOGO else ImageKind.PHOTO
+        properties = await convert_image(kind, path, output_directory)
+    await to_thread.run_sync(flush_directory, output_directory)
+    return await to_thread.run_sync(build_media, upload, properties, path)
+
+
+def copy_to_path(source: BinaryIO, path: Path) -> None:
+    with path.open("wb") as output:
+        shutil.copyfileobj(source, output)
+
+
+def build_media(upload: MediaUpload, properties: FileProperties, path: Path) -> Media:
     with path.open("rb") as file:
         sha256 = hashlib.file_digest(file, "sha256").hexdigest()
     return Media(

@@ -8,7 +8,7 @@ from starlette.datastructures import FormData
 from starlette.formparsers import MultiPartException, MultiPartParser
 
 from corbel.errors import InvalidInputError
-from corbel.media.service import check_byte_count, get_processor
+from corbel.media.service import check_byte_count
 
 MULTIPART_OVERHEAD = 64 * 1024
 
@@ -24,7 +24,7 @@ async def read_upload_form(request: Request) -> AsyncIterator[FormData]:
             min_file_size = max(byte_count, declared_byte_count) - MULTIPART_OVERHEAD
             owner_type = dict(parser.items).get("ownerType")
             if isinstance(owner_type, str) and min_file_size > 0:
-                check_byte_count(min_file_size, get_processor(owner_type).max_byte_count)
+                check_byte_count(min_file_size, owner_type)
 
     if not request.headers.get("Content-Type", "").lower().startswith("multipart/form-data"):
         raise InvalidInputError("invalid_input", "file: Field required")
