@@ -2,6 +2,8 @@
 
 from concurrent.futures import ThreadPoolExecutor
 
+import psycopg
+
 from dev.api_client import ApiClient, Json
 from dev.mailers import RecordingMailer
 from dev.seed.approvals import seed_approvals
@@ -28,12 +30,18 @@ def seed_demo_studio(server_url: str, mailer: RecordingMailer, database_url: str
         session = client.sign_in(mailer, DEMO_EMAIL)
         if session["member"] is None:
             client.create_studio()
-            # The team is first, so that its invitations are sent before mail is printed.
             create_demo_team(client, mailer)
             create_demo_records(client)
             backdate_records(database_url, client.studio)
+            discard_queued_mail(database_url, client.studio)
         projects: list[Json] = client.get("/projects").json()
         return projects
+
+
+def discard_queued_mail(database_url: str, studio: Json) -> None:
+    """Keep the seed's mail out of the console. The row locks wait for a send in progress."""
+    with psycopg.connect(database_url) as connection:
+        connection.execute("DELETE FROM queued_mail WHERE studio_id = %s", [studio["id"]])
 
 
 def create_demo_records(client: ApiClient) -> None:
