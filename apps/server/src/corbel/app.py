@@ -6,12 +6,13 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.errors import ServerErrorMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from corbel.client_page.rendering import add_client_page_support
 from corbel.context import AppContext
 from corbel.database import create_database_engine
-from corbel.error_handlers import add_error_handlers
+from corbel.error_handlers import add_error_handlers, handle_unexpected_error
 from corbel.jobs import run_scheduler
 from corbel.log_redaction import install_log_redaction
 from corbel.mail.mailer import Mailer
@@ -59,6 +60,8 @@ def create_app(
     add_client_page_support(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MEGABYTE)
     app.add_middleware(BodyLimitErrorMiddleware)
+    # Starlette's own instance is outermost, so its response would lack the default headers.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
     app.add_middleware(
         GZipMiddleware,
         compresslevel=5,

@@ -1,6 +1,7 @@
 """ASGI middleware that applies to every response."""
 
 from starlette.datastructures import MutableHeaders
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from corbel.error_handlers import build_body_limit_response
@@ -33,7 +34,7 @@ class DefaultHeadersMiddleware:
 
 
 class BodyLimitErrorMiddleware:
-    """Replace Starlette's plain-text 413 response with an API error that names the limit."""
+    """Replace Starlette's plain-text 413 response with an error that names the limit."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -45,7 +46,7 @@ class BodyLimitErrorMiddleware:
             nonlocal is_replaced
             if is_body_limit_response(message):
                 is_replaced = True
-                await build_body_limit_response(scope)(scope, receive, send)
+                await build_body_limit_response(Request(scope))(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 

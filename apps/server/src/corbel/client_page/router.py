@@ -3,11 +3,12 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import HTMLResponse
 
-from corbel.client_page.links import ActiveLink
+from corbel.client_page.links import ActiveLink, ContentUnavailableError
 from corbel.client_page.media_access import get_visible_media
 from corbel.client_page.rendering import render_page
 from corbel.client_page.sections import load_sections
 from corbel.context import Context, Snapshot
+from corbel.errors import NotFoundError
 from corbel.media.responses import build_media_response
 from corbel.media.storage import VariantWidth
 from corbel.visits.client_view import find_cover_photo_id, load_timeline
@@ -39,4 +40,7 @@ async def download_client_media(
     crop: bool = False,
 ) -> Response:
     media = await get_visible_media(session, link, media_id)
-    return await build_media_response(request, context.media_storage, media, width, crop)
+    try:
+        return await build_media_response(request, context.media_storage, media, width, crop)
+    except NotFoundError as error:
+        raise ContentUnavailableError(link) from error

@@ -7,6 +7,11 @@
 <div class="notice notice-page">
   {{ render_house_drawing() }}
   <h1>Temporarily unavailable</h1>
-  <p class="muted">We can’t load your project right now. Reload this page in a minute.</p>
+  {% if is_submission %}
+  <p class="muted">Your decision may not have been recorded. Reload this page in a minute to send it again.</p>
+  {% else %}
+  <p class="muted">We can’t load your project right now. Try again in a minute.</p>
+  <a class="button button-primary" href="">Try again</a>
+  {% endif %}
 </div>
 {% endblock %}
