@@ -64,6 +64,9 @@ h3 {
   font-size: 1rem;
   font-weight: 600;
 }
+p {
+  text-wrap: pretty;
+}
 a {
   color: inherit;
 }
@@ -130,6 +133,9 @@ img {
 .button:hover {
   opacity: 0.85;
 }
+:is(a, button, summary):active {
+  opacity: 0.7;
+}
 .button-primary {
   background: var(--foreground);
   color: var(--background);
@@ -150,6 +156,7 @@ img {
 }
 .notice p {
   max-width: 26rem;
+  text-wrap: balance;
 }
 .notice .button {
   margin-top: 16px;
@@ -160,7 +167,7 @@ img {
   background: var(--muted);
 }
 .notice-page {
-  padding: 22vh 0 48px;
+  padding: clamp(64px, 25vw, 176px) 0 48px;
 }
 .small {
   font-size: 0.875rem;

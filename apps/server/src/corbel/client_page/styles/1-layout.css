@@ -1,15 +1,14 @@
 .container {
   width: 100%;
-  max-width: 1120px;
+  max-width: 760px;
   margin-inline: auto;
   padding-inline: 20px;
 }
+.two-columns .container {
+  max-width: 1120px;
+}
 main {
   flex: 1;
-}
-.narrow {
-  max-width: 720px;
-  margin-inline: auto;
 }
 .masthead {
   border-bottom: 1px solid var(--border);
@@ -43,10 +42,16 @@ main {
   align-items: center;
   gap: 8px;
   width: fit-content;
+  max-width: 100%;
   min-height: 48px;
   margin-block: 12px;
   font-weight: 500;
   text-decoration: none;
+}
+.back-link bdi {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 .project-heading {
   display: flex;
@@ -111,16 +116,6 @@ section > h2 {
   color: var(--muted-foreground);
   font-size: 0.75rem;
 }
-@media screen and (min-width: 900px) {
-  .sections {
-    grid-template-columns: 720px;
-    justify-content: center;
-  }
-
-  .cover {
-    aspect-ratio: 5 / 2;
-  }
-}
 @page {
   margin: 14mm 10mm;
 }
@@ -134,18 +129,22 @@ section > h2 {
   body,
   .sections {
     display: block;
+    min-height: 0;
   }
   section {
     margin-bottom: 32px;
   }
 
-  .narrow {
+  .subpage {
     margin-top: 20px;
   }
 
   .page-footer {
     padding-block: 20px 0;
     break-inside: avoid;
+  }
+  :focus-visible {
+    outline: none;
   }
   h2,
   h3 {
@@ -161,23 +160,26 @@ section > h2 {
   gap: 8px;
 }
 .section-links a {
-  padding: 10px 14px;
-  border-radius: 20px;
+  padding: 12px 14px;
+  border-radius: 22px;
   background: var(--muted);
   font-size: 0.875rem;
   font-weight: 500;
   text-decoration: none;
 }
 @media screen and (min-width: 900px) {
-  .sections-split {
+  .two-columns .cover {
+    aspect-ratio: 5 / 2;
+  }
+  .two-columns .sections {
     grid-template: repeat(4, auto) 1fr / minmax(0, 1fr) 380px;
     row-gap: 0;
   }
-  .sections-split > * {
+  .two-columns .sections > * {
     grid-column: 2;
     margin-bottom: 36px;
   }
-  .sections-split > .timeline {
+  .two-columns .sections > .timeline {
     grid-area: 1 / 1 / -1;
     margin-bottom: 0;
   }

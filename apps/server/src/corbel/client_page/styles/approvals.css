@@ -117,6 +117,9 @@
   font: inherit;
 }
 .request-field textarea {
+  min-height: 4.5rem;
+  max-height: 14rem;
+  field-sizing: content;
   resize: vertical;
 }
 .request-field [aria-invalid] {
@@ -213,6 +216,7 @@
   display: none;
 }
 @media print {
+  .request-alert,
   .request-field,
   .request-enlarge {
     display: none;

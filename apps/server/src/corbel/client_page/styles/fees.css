@@ -27,6 +27,7 @@
 }
 .fee-row {
   flex-wrap: wrap;
+  align-items: start;
   row-gap: 6px;
 }
 .fee-row h3 {

@@ -12,11 +12,16 @@
 .privacy dt {
   margin-top: 16px;
   font-weight: 600;
+  break-after: avoid;
 }
 .privacy-link {
   padding-block: 16px;
 }
 @media print {
+  .privacy {
+    padding-block: 0;
+    font-size: 0.875rem;
+  }
   .privacy-link {
     display: none;
   }

@@ -63,6 +63,9 @@
   gap: 12px;
   margin-top: 16px;
 }
+.photo-list a {
+  border-radius: var(--radius);
+}
 .photo-list img {
   width: 100%;
   aspect-ratio: 4 / 3;
@@ -74,5 +77,8 @@
 @media print {
   .mosaic {
     aspect-ratio: 3 / 1;
+  }
+  .photo-list {
+    grid-template-columns: 1fr 1fr;
   }
 }

@@ -10,7 +10,7 @@
   {% block head %}{% endblock %}
   <style>{{ stylesheet }}</style>
 </head>
-<body>
+<body class="{% block body_class %}{% endblock %}">
   {% block header %}{% endblock %}
   <main class="container">{% block main %}{% endblock %}</main>
   {% block footer %}{% endblock %}

@@ -3,7 +3,7 @@
 {% block title %}Privacy · Corbel{% endblock %}
 
 {% block main %}
-<article class="narrow privacy">
+<article class="subpage privacy">
   <h1>Privacy</h1>
   <p class="muted">Corbel is a site diary that design studios share with their clients. It has no advertising, analytics or cookies, and everything is encrypted in transit.</p>
 

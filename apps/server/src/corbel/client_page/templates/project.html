@@ -3,6 +3,8 @@
 
 {% set MAX_LARGE_TITLE_LENGTH = 40 %}
 
+{% block body_class %}{{ "two-columns" if sections else "" }}{% endblock %}
+
 {% block head %}
 {# A row that is painted half-parsed shifts when the rest of it arrives. #}
 <link rel="expect" href="#page-footer" blocking="render">
@@ -38,11 +40,12 @@
 
 {% if cover_photo_id %}
 <div class="cover">
-  {{ render_photo(link, cover_photo_id, "(min-width: 1120px) 1080px, calc(100vw - 40px)", "Latest photo of the site", is_lazy=false, is_cropped=true) }}
+  {% set max_size = "(min-width: 1120px) 1080px" if sections else "(min-width: 760px) 720px" %}
+  {{ render_photo(link, cover_photo_id, max_size ~ ", calc(100vw - 40px)", "Latest photo of the site", is_lazy=false, is_cropped=true) }}
 </div>
 {% endif %}
 
-<div class="sections{{ " sections-split" if sections else "" }}">
+<div class="sections">
   {% for name, section in sections.items() if name == "approvals" %}
   {% include "approvals/section.html" %}
   {% endfor %}

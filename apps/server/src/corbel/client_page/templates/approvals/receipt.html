@@ -11,7 +11,7 @@
 {% block title %}{{ "Already decided" if is_conflict else "Receipt" }} · {{ approval.project_name }}{% endblock %}
 
 {% block main %}
-<article class="narrow receipt">
+<article class="subpage receipt">
   {{ render_back_link(link, "#approvals") }}
   <header>
     {{ render_status_badge(approval) }}

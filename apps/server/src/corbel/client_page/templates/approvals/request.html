@@ -12,7 +12,7 @@
 {% endblock %}
 
 {% block main %}
-<div class="narrow">
+<div class="subpage">
   {{ render_back_link(link, "#approvals") }}
   <section>
     <h1 class="subpage-title request-page-title">Waiting for your approval</h1>

@@ -3,7 +3,7 @@
 {% from "drawings/macros.html" import render_drawings, render_footer, render_page_links %}
 
 {% block main %}
-<div class="narrow">
+<div class="subpage">
   {{ render_back_link(link, "#drawings") }}
   <h1 class="visually-hidden">{{ link.project.name }}, drawings, page {{ section.page_number }}</h1>
   <section id="drawings" aria-labelledby="drawings-title">

@@ -2,7 +2,7 @@
 {% from "macros.html" import render_back_link %}
 
 {% block main %}
-<div class="narrow">
+<div class="subpage">
   {{ render_back_link(link) }}
   <h1 class="visually-hidden">{{ link.project.name }}, page {{ timeline.page_number }}</h1>
   {% include "visits/section.html" %}

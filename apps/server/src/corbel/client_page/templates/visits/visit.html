@@ -2,7 +2,7 @@
 {% from "macros.html" import render_back_link, render_photo %}
 
 {% block main %}
-<article class="narrow">
+<article class="subpage">
   {{ render_back_link(link, "#visits") }}
   <h1 class="subpage-title">{{ visit.date | format_weekday_date }}</h1>
   {% if visit.note %}
