@@ -27,6 +27,10 @@ def connect_to_server() -> psycopg.Connection:
         ) from None
 
 
+def build_database_url(name: str) -> str:
+    return make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
+
+
 def create_database(name: str) -> str:
     """Create the database `name` unless it exists, and return its URL."""
     with connect_to_server() as connection:
@@ -34,7 +38,7 @@ def create_database(name: str) -> str:
         if row is None:
             statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
             connection.execute(statement.format(sql.Identifier(name)))
-    return make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
+    return build_database_url(name)
 
 
 @contextmanager
