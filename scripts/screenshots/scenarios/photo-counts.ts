@@ -36,4 +36,5 @@ export async function runScenario(driver: Driver): Promise<void> {
 
   await driver.page.goto(getClientUrl(project))
   await driver.capturePage("client-page")
+  await driver.capturePrint("client-page")
 }

@@ -26,6 +26,7 @@ export const COMMON_MESSAGES: Record<string, string> = {
   too_many_attempts: "Too many wrong codes for this email. Try again tomorrow.",
   too_many_codes: "Too many codes were requested. Try again in an hour.",
   too_many_photos: "With a teammate's photos, this is over the photo limit. Leave some out.",
-  too_many_pixels: "The image is over the limit of 110 megapixels.",
+  too_many_pixels:
+    "The image is too large. A drawing can have 140 megapixels as a PNG or standard JPEG, and 50 in other formats.",
   unsupported_file: "This kind of file isn't supported.",
 }
