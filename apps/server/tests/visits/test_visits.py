@@ -61,6 +61,36 @@ def test_edit_adds_and_removes_photos_in_order(owner, project):
     assert edited["photoIds"] == [second_id, third_id]
 
 
+def replace_photo(owner, visit, replaced_photo_id):
+    photo_id = owner.upload_media("visit", visit["id"], build_photo())
+    edited = owner.patch_json(
+        f"/visits/{visit['id']}",
+        addPhotoIds=[photo_id],
+        removePhotoIds=[replaced_photo_id],
+        photoReplacements=[{"photoId": photo_id, "replacedPhotoId": replaced_photo_id}],
+    )
+    return photo_id, edited["photoIds"]
+
+
+def test_replacement_takes_the_index_of_the_replaced_photo(owner, project):
+    visit = owner.create_visit(project, [build_photo()] * 2)
+    first_id, second_id = visit["photoIds"]
+
+    copy_id, photo_ids = replace_photo(owner, visit, first_id)
+
+    assert photo_ids == [copy_id, second_id]
+
+
+def test_replacement_of_a_removed_photo_goes_last(owner, project):
+    visit = owner.create_visit(project, [build_photo()] * 2)
+    first_id, second_id = visit["photoIds"]
+    owner.patch_json(f"/visits/{visit['id']}", removePhotoIds=[first_id])
+
+    copy_id, photo_ids = replace_photo(owner, visit, first_id)
+
+    assert photo_ids == [second_id, copy_id]
+
+
 def test_edit_cannot_remove_a_photo_of_another_visit(owner, project):
     photo_ids = owner.create_visit(project, [build_photo()])["photoIds"]
 

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, select, update
 
 from corbel.errors import ConflictError, InvalidInputError, NotFoundError
 from corbel.media.models import Media, MediaTombstone, OwnerType
-from corbel.media.schemas import PhotoChanges
+from corbel.media.schemas import PhotoChanges, PhotoReplacement
 from corbel.sync.writes import StudioWrite
 
 
@@ -46,7 +46,17 @@ async def apply_photo_changes(
     removed_ids = set(all_ids) & set(changes.remove_photo_ids)
     if removed_ids:
         await remove_media(write, removed_ids)
-    return [photo_id for photo_id in all_ids if photo_id not in removed_ids]
+    sorted_ids = sort_photo_ids(all_ids, changes.photo_replacements)
+    return [photo_id for photo_id in sorted_ids if photo_id not in removed_ids]
+
+
+def sort_photo_ids(photo_ids: list[UUID], replacements: list[PhotoReplacement]) -> list[UUID]:
+    """Move each replacement next to its replaced photo, if that is still in `photo_ids`."""
+    indexes = {photo_id: index for index, photo_id in enumerate(photo_ids)}
+    for replacement in replacements:
+        if replacement.replaced_photo_id in indexes:
+            indexes[replacement.photo_id] = indexes[replacement.replaced_photo_id]
+    return sorted(photo_ids, key=indexes.__getitem__)
 
 
 def check_photo_limit(photo_ids: list[UUID], max_photo_count: int) -> None:

@@ -28,6 +28,16 @@ class MediaRead(ApiModel):
         return build_remote_url(self.id)
 
 
+class PhotoReplacement(RequestModel):
+    """Puts `photoId` at the index of `replacedPhotoId`. It neither adds nor removes a photo."""
+
+    photo_id: UUID
+    replaced_photo_id: UUID
+
+
 class PhotoChanges(RequestModel):
     add_photo_ids: Annotated[list[UUID], Field(max_length=100)] = Field(default_factory=list)
     remove_photo_ids: Annotated[list[UUID], Field(max_length=100)] = Field(default_factory=list)
+    photo_replacements: Annotated[list[PhotoReplacement], Field(max_length=100)] = Field(
+        default_factory=list
+    )
