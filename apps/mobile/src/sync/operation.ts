@@ -1,4 +1,4 @@
-import type { OwnerType, RecordType } from "@/api/types"
+import type { OwnerType, RecordType, Schemas } from "@/api/types"
 
 export type Fields = Record<string, unknown>
 
@@ -19,6 +19,15 @@ export interface Failure {
   message: string
   /** Set when one file caused the failure. */
   mediaId?: string
+}
+
+/**
+ * The part of an update that takes something away from the client. It is sent on its own while the
+ * update cannot be. The update repeats it, so a refusal loses nothing.
+ */
+export interface Retraction {
+  body: Fields & PhotoChanges
+  status: "unsent" | "sent" | "applied" | "refused"
 }
 
 /** One saved change to one record. It describes itself, so the sync code knows no record type. */
@@ -42,6 +51,7 @@ export interface Operation {
   changeLabel: string
   /** Tells the user what the client still sees until this operation has synced. */
   clientNotice?: string
+  retraction?: Retraction
   /** The draft that this operation was saved from. */
   draftId?: string
   /** For a create: the path that deletes the record, if its type has one. */
@@ -61,6 +71,8 @@ export type NewOperation = Omit<
 export interface PhotoChanges {
   addPhotoIds?: string[]
   removePhotoIds?: string[]
+  /** The added photos that take the index of another, instead of going last. */
+  photoReplacements?: Schemas["PhotoReplacement"][]
 }
 
 export function isUnsynced(operation: Operation): boolean {
@@ -75,13 +87,36 @@ export function resetAttempts(operation: Operation): Operation {
   return { ...operation, status: "pending", attemptCount: 0, failure: undefined }
 }
 
+export function mayBeRetracted({ retraction }: Operation): boolean {
+  return retraction?.status === "sent" || retraction?.status === "applied"
+}
+
+export function listPhotoReplacements(files: LocalFile[]): Schemas["PhotoReplacement"][] {
+  return files.flatMap(({ mediaId, replacedPhotoId }) =>
+    replacedPhotoId ? { photoId: mediaId, replacedPhotoId } : [],
+  )
+}
+
 /** Returns `record` with `fields` set and `photoChanges` applied to its `photoIds`. */
 export function applyEdit(record: Fields, fields: Fields, photoChanges: PhotoChanges): Fields {
-  const { addPhotoIds = [], removePhotoIds = [] } = photoChanges
   const edited = { ...record, ...fields }
-  if (addPhotoIds.length > 0 || removePhotoIds.length > 0) {
-    const photoIds = new Set([...(record.photoIds as string[]), ...addPhotoIds])
-    edited.photoIds = [...photoIds].filter((photoId) => !removePhotoIds.includes(photoId))
+  if (photoChanges.addPhotoIds?.length || photoChanges.removePhotoIds?.length) {
+    edited.photoIds = applyPhotoChanges(record.photoIds as string[], photoChanges)
   }
   return edited
+}
+
+/** Mirrors the server's `apply_photo_changes`. */
+export function applyPhotoChanges(
+  photoIds: string[],
+  { addPhotoIds = [], removePhotoIds = [], photoReplacements = [] }: PhotoChanges,
+): string[] {
+  const allIds = [...new Set([...photoIds, ...addPhotoIds])]
+  function getSortIndex(id: string): number {
+    const replacedId = photoReplacements.find(({ photoId }) => photoId === id)?.replacedPhotoId
+    return allIds.indexOf(replacedId && allIds.includes(replacedId) ? replacedId : id)
+  }
+  return allIds
+    .filter((id) => !removePhotoIds.includes(id))
+    .sort((first, second) => getSortIndex(first) - getSortIndex(second))
 }

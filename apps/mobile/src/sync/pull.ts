@@ -3,6 +3,7 @@ import type { Services } from "@/services/services"
 
 import type { ConfirmedRecords } from "./confirmed-records"
 import type { Operation } from "./operation"
+import { listOvertaken } from "./ordering"
 import type { Outbox } from "./outbox"
 
 interface PullContext {
@@ -32,8 +33,21 @@ export async function pullChanges(context: PullContext): Promise<void> {
 
   for (const operation of acknowledged) {
     await cachePhotos(context, operation)
+    if (operation.kind === "delete") await removeObsoleteOperations(context, operation)
     await outbox.editOperations((editor) => editor.removeOperation(operation.id))
   }
+}
+
+/** Removes the operations that `deletion` overtook and whose records it took with it. */
+function removeObsoleteOperations(
+  { confirmed, outbox }: PullContext,
+  deletion: Operation,
+): Promise<void> {
+  return outbox.editOperations(async (editor) => {
+    for (const { id, recordId } of listOvertaken(deletion, outbox.operations).reverse()) {
+      if (!confirmed.hasRecord(recordId)) await editor.removeOperation(id)
+    }
+  })
 }
 
 /** A project changes with each visit, so a long download would otherwise deliver projects last. */

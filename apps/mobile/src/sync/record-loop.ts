@@ -4,8 +4,14 @@ import { createCoalescedTask } from "@/lib/async-tasks"
 
 import { ignoreStorageError } from "./member-storage"
 import { isUnsentCreate, type Operation } from "./operation"
-import { findBlocker } from "./ordering"
+import { findBlocker, listEarlierSnags } from "./ordering"
 import type { PushContext } from "./push-context"
+import {
+  acknowledgeRetraction,
+  canRetract,
+  getRetractionId,
+  setRetractionStatus,
+} from "./retraction"
 
 const METHODS: Record<Operation["kind"], WriteRequest["method"]> = {
   create: "POST",
@@ -14,7 +20,10 @@ const METHODS: Record<Operation["kind"], WriteRequest["method"]> = {
   delete: "DELETE",
 }
 
-/** Sends one operation at a time, once its files are uploaded and nothing blocks it. */
+/**
+ * Sends one operation at a time, once its files are uploaded and nothing blocks it. Until then, it
+ * sends the operation's retraction.
+ */
 export class RecordLoop {
   readonly sendOperations = createCoalescedTask(() => this.sendReadyOperations())
 
@@ -26,28 +35,72 @@ export class RecordLoop {
   private async sendReadyOperations(): Promise<void> {
     let isServerReachable = false
     for (let operation = this.findReady(); operation; operation = this.findReady()) {
+      const isRetracting = !this.isReady(operation)
       try {
-        isServerReachable = await this.attemptOperation(operation, isServerReachable)
+        if (isRetracting) await this.attemptRetraction(operation)
+        else isServerReachable = await this.attemptOperation(operation, isServerReachable)
       } catch (error) {
         ignoreStorageError(error)
-        this.context.retryPolicy.recordStorageError(operation.id)
+        const requestId = isRetracting ? getRetractionId(operation) : operation.id
+        this.context.retryPolicy.recordStorageError(requestId)
       }
     }
   }
 
   private findReady(): Operation | undefined {
-    return this.context.outbox.operations.find((operation) => this.isReady(operation))
+    return this.context.outbox.operations.find(
+      (operation) => this.isReady(operation) || this.isRetractionReady(operation),
+    )
   }
 
   private isReady(operation: Operation): boolean {
+    const { outbox, isOnline } = this.context
+    return (
+      isOnline() &&
+      this.isActive(operation) &&
+      operation.files.every((file) => file.isUploaded) &&
+      !findBlocker(operation, outbox.operations) &&
+      // The server numbers snags in order of arrival.
+      !listEarlierSnags(operation, outbox.operations).some((snag) => this.isProgressing(snag))
+    )
+  }
+
+  private isActive({ id, status }: Operation): boolean {
+    return status === "pending" && !this.context.retryPolicy.isDelayed(id)
+  }
+
+  /** False if `operation`, or one that it waits for, has failed or is in a retry delay. */
+  private isProgressing(operation: Operation): boolean {
+    const blocker = findBlocker(operation, this.context.outbox.operations)
+    return this.isActive(operation) && (!blocker || this.isProgressing(blocker))
+  }
+
+  private isRetractionReady(operation: Operation): boolean {
     const { outbox, retryPolicy, isOnline } = this.context
     return (
       isOnline() &&
-      operation.status === "pending" &&
-      !retryPolicy.isDelayed(operation.id) &&
-      operation.files.every((file) => file.isUploaded) &&
-      !findBlocker(operation, outbox.operations)
+      canRetract(operation, outbox.operations) &&
+      !retryPolicy.isDelayed(getRetractionId(operation))
     )
+  }
+
+  private async attemptRetraction(operation: Operation): Promise<void> {
+    const { api, outbox, retryPolicy } = this.context
+    const { id, path } = operation
+    const idempotencyKey = getRetractionId(operation)
+    await outbox.updateOperation(id, (current) => setRetractionStatus(current, "sent"))
+    const body = outbox.findOperation(id)?.retraction?.body
+    // The operation was discarded before that write.
+    if (!body) return
+    try {
+      await api.sendWrite({ method: METHODS.update, path, body, idempotencyKey })
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error
+      if (error.kind !== "refused") return retryPolicy.recordRetractionError(idempotencyKey)
+      return outbox.updateOperation(id, (current) => setRetractionStatus(current, "refused"))
+    }
+    await outbox.updateOperation(id, acknowledgeRetraction)
+    this.requestPull()
   }
 
   /** Returns whether the attempt ended without an error. */

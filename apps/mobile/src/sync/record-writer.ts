@@ -7,6 +7,7 @@ import {
   applyEdit,
   type Fields,
   isUnsentCreate,
+  listPhotoReplacements,
   type LocalFile,
   type NewOperation,
   type Operation,
@@ -22,6 +23,8 @@ export interface SaveOptions {
   files?: LocalFile[]
   changeLabel?: string
   clientNotice?: string
+  /** For an update: the `PATCH` body of its `Retraction`. */
+  retractionBody?: Fields
 }
 
 /** The fields that the server sets, with the values to show until it has. */
@@ -117,7 +120,7 @@ export class RecordWriter {
       const path = collection.getRecordPath(record)
       const failed = this.listOperations(record.id).filter(({ status }) => status === "failed")
       await editor.appendOperation({ ...base, kind: "delete", path, body: null, fields: {} })
-      // A failed change to the record is now obsolete, and would block the delete.
+      // A failed change to the record is now obsolete, and a failed create would block the delete.
       for (const { id } of failed) await editor.removeOperation(id).catch(ignoreStorageError)
     })
   }
@@ -168,13 +171,16 @@ function buildUpdate<Type extends RecordType>(
   if (!hasPhotoChanges && Object.keys(fields).length === 0) return null
 
   const base = describeOperation(collection, { ...original, ...fields }, options)
+  const photoReplacements = listPhotoReplacements(base.files)
+  const photoChanges = hasPhotoChanges && { addPhotoIds, removePhotoIds, photoReplacements }
   return {
     ...base,
     kind: "update",
     referenceIds: [...new Set([...base.referenceIds, ...collection.getReferenceIds(original)])],
     path: collection.getRecordPath(original),
-    body: { ...fields, previous, ...(hasPhotoChanges && { addPhotoIds, removePhotoIds }) },
+    body: { ...fields, previous, ...photoChanges },
     fields,
+    retraction: options.retractionBody && { body: options.retractionBody, status: "unsent" },
   }
 }
 

@@ -1,18 +1,19 @@
 import { createDrawing, createRevision } from "@testing/drawings"
 import {
   createDraft,
-  createVisitDraft,
+  createMarkupDraft,
+  editVisit,
+  saveConflictingEdit,
+  saveSyncedVisit,
   saveVisit,
   setUpSyncedPhone,
   waitForFailure,
-  waitUntilIdle,
   waitUntilSynced,
 } from "@tests/sync-driver"
 import { createDeferred, waitUntil } from "@tests/wait"
 
 import { createApproval, unlinkRevision } from "@/features/approvals/approval-writes"
 import { closeSnag, createSnag, updateSnag } from "@/features/snags/snag-writes"
-import { updateVisit } from "@/features/visits/visit-writes"
 
 let context, owner, phone, workspace
 
@@ -21,62 +22,10 @@ beforeEach(async () => {
   ;({ owner, phone, workspace } = context)
 })
 
-async function saveSyncedVisit(fields) {
-  const visit = await saveVisit(context, fields)
-  await waitUntilSynced(workspace)
-  return visit
-}
-
-function editVisit({ id }, changes, draft) {
-  return updateVisit(workspace, workspace.view.findRecord("visit", id), changes, draft)
-}
-
-async function saveConflictingEdit(visit, changes) {
-  await owner.sendJson("PATCH", `/visits/${visit.id}`, { note: "Theirs" })
-  await updateVisit(workspace, visit, { note: "Mine", ...changes })
-  await waitUntilIdle(workspace)
-  return waitForFailure(workspace)
-}
-
-describe("hiding a visit", () => {
-  test("does not wait behind its failed edit", async () => {
-    const visit = await saveSyncedVisit()
-    await saveConflictingEdit(visit)
-
-    await editVisit(visit, { visibleToClient: false })
-    await waitUntilIdle(workspace)
-
-    expect(await owner.listRecords("visit")).toMatchObject([{ visibleToClient: false }])
-  })
-
-  test("does not wait behind its uploading edit", async () => {
-    const visit = await saveSyncedVisit()
-    phone.network.interceptRequests("POST /media", () => new Promise(() => {}))
-    await editVisit(visit, {}, await createVisitDraft(context, 1))
-
-    await editVisit(visit, { visibleToClient: false })
-    await waitUntil(() => workspace.outbox.operations.length === 1)
-
-    expect(await owner.listRecords("visit")).toMatchObject([{ visibleToClient: false }])
-  })
-
-  test("waits behind an earlier edit that shows it", async () => {
-    const visit = await saveSyncedVisit({ visibleToClient: false })
-    const conflict = await saveConflictingEdit(visit, { visibleToClient: true })
-    await editVisit(visit, { visibleToClient: false })
-    await waitUntilIdle(workspace)
-
-    await workspace.recovery.resolveConflict(conflict.id, "local")
-    await waitUntilSynced(workspace)
-
-    expect(await owner.listRecords("visit")).toMatchObject([{ visibleToClient: false }])
-  })
-})
-
 test("after Keep theirs, a later edit of the same field asks again", async () => {
-  const visit = await saveSyncedVisit()
-  const conflict = await saveConflictingEdit(visit)
-  await editVisit(visit, { note: "Mine, extended" })
+  const visit = await saveSyncedVisit(context)
+  const conflict = await saveConflictingEdit(context, visit)
+  await editVisit(context, visit, { note: "Mine, extended" })
 
   await workspace.recovery.resolveConflict(conflict.id, "server")
 
@@ -86,9 +35,9 @@ test("after Keep theirs, a later edit of the same field asks again", async () =>
 })
 
 test("discarding an edit causes no conflict for the later ones", async () => {
-  const visit = await saveSyncedVisit()
+  const visit = await saveSyncedVisit(context)
   phone.network.setOnline(false)
-  for (const note of ["First", "Second", "Third"]) await editVisit(visit, { note })
+  for (const note of ["First", "Second", "Third"]) await editVisit(context, visit, { note })
 
   await workspace.recovery.discardOperation(workspace.outbox.operations[0].id)
   phone.network.setOnline(true)
@@ -127,12 +76,12 @@ test("discarding an operation aborts its upload", async () => {
 })
 
 test("removing a failed marked-up copy keeps the original photo", async () => {
-  const visit = await saveSyncedVisit({ photoCount: 1 })
+  const visit = await saveSyncedVisit(context, { photoCount: 1 })
   const { photoIds } = visit
-  const draft = await createVisitDraft(context, 1)
-  const copy = { ...draft.files[0], replacedPhotoId: photoIds[0] }
+  const draft = await createMarkupDraft(context, "visit", photoIds[0])
+  const [copy] = draft.files
   await phone.fileStore.removeFile(copy.path)
-  await editVisit(visit, { removePhotoIds: photoIds }, { ...draft, files: [copy] })
+  await editVisit(context, visit, { removePhotoIds: photoIds }, draft)
 
   await workspace.recovery.removeFile((await waitForFailure(workspace)).id, copy.mediaId)
   await waitUntilSynced(workspace)

@@ -5,6 +5,7 @@ import { ignoreStorageError, throwStorageError } from "./member-storage"
 import {
   type Fields,
   type LocalFile,
+  mayBeRetracted,
   type Operation,
   type PhotoChanges,
   resetAttempts,
@@ -115,7 +116,10 @@ export class Recovery {
 /** Returns the edits whose `previous` came from `discarded`, corrected to avoid a false conflict. */
 function rebaseLaterEdits(discarded: Operation, operations: readonly Operation[]): Operation[] {
   if (discarded.kind !== "update" || discarded.mayBeApplied) return []
-  let baseEntries = Object.entries(discarded.body?.previous as Fields)
+  const retractedFields = (mayBeRetracted(discarded) && discarded.retraction?.body) || {}
+  let baseEntries = Object.entries(discarded.body?.previous as Fields).filter(
+    ([name]) => !(name in retractedFields),
+  )
   return operations.flatMap((edit) => {
     const isLater = edit.recordId === discarded.recordId && edit.sequence > discarded.sequence
     const entries = baseEntries.filter(([name]) => name in edit.fields)

@@ -7,6 +7,7 @@ import type { Outbox } from "./outbox"
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000]
 const MAX_ATTEMPT_COUNT = 5
 const STORAGE_RETRY_DELAY_MS = 5_000
+const RETRACTION_RETRY_DELAY_MS = 10_000
 
 /** Decides when an operation is tried again. A launch ends every delay, so none is stored. */
 export class RetryPolicy {
@@ -58,6 +59,11 @@ export class RetryPolicy {
   /** Repeats a step whose result could not be stored. Every request is idempotent. */
   recordStorageError(operationId: string): void {
     this.delayOperation(operationId, STORAGE_RETRY_DELAY_MS)
+  }
+
+  /** A retraction has no attempt limit, because it ends when its operation is sent. */
+  recordRetractionError(retractionId: string): void {
+    this.delayOperation(retractionId, RETRACTION_RETRY_DELAY_MS)
   }
 
   /** Without `delayMs`, the delay lasts until `clearDelays`. */

@@ -31,6 +31,7 @@ export interface SyncStatus {
 export class SyncEngine {
   readonly api: ApiConnection
   readonly mediaLoop: MediaLoop
+  readonly recordLoop: RecordLoop
   readonly statusStore = createStore<SyncStatus>(() => ({
     connection: "connecting",
     hasDownloaded: false,
@@ -39,7 +40,6 @@ export class SyncEngine {
   /** Resolves once a pull that starts after the call has succeeded or failed. */
   readonly pullChanges = createCoalescedTask(() => this.attemptPull())
 
-  private readonly recordLoop: RecordLoop
   private readonly retryPolicy: RetryPolicy
   private readonly liveUpdates: LiveUpdates
   private isRunning = false

@@ -55,9 +55,10 @@ export const SAVES = {
   },
   hideVisit: {
     targetType: "visit",
-    async run({ workspace }, visit) {
-      await updateVisit(workspace, visit, { visibleToClient: false })
-      return { id: visit.id, isHidden: true }
+    async run(context, visit) {
+      const draft = await createDraft(context, "visit", context.photoCount)
+      await updateVisit(context.workspace, visit, { visibleToClient: false }, draft)
+      return { id: visit.id, isHidden: true, addedFiles: draft.files }
     },
   },
   moveVisit: {

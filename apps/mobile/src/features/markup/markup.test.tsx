@@ -22,16 +22,16 @@ import { MARKED_PHOTO_PATH } from "@tests/phone/test-phone"
 import { Image } from "expo-image"
 import { PixelRatio } from "react-native"
 
-async function openVisitWithPhoto() {
+async function openVisitWithPhoto(photoCount = 1) {
   const studio = await setUpStudio()
   launchApp(studio.phone)
   await pressControl("Quick visit")
-  await addGalleryPhotos(studio.phone, studio.phone.createPhotos(1))
+  await addGalleryPhotos(studio.phone, studio.phone.createPhotos(photoCount))
   return studio
 }
 
-async function editSyncedVisit() {
-  const studio = await openVisitWithPhoto()
+async function editSyncedVisit(photoCount) {
+  const studio = await openVisitWithPhoto(photoCount)
   await fillField("Note", "Lintel cast")
   await pressControl("Save to Courtyard House")
   await expectServerRecords(studio.owner, "visit", [{ note: "Lintel cast" }])
@@ -115,15 +115,17 @@ test("a failed capture keeps the marks and says so", async () => {
   expect(await listExportedPaths()).toHaveLength(1)
 })
 
-test("marking up a saved photo replaces it on the server", async () => {
-  const { owner } = await editSyncedVisit()
+test("a saved photo's marked-up copy takes its index in the form and on the server", async () => {
+  const { owner } = await editSyncedVisit(2)
   const [{ photoIds }] = await owner.listRecords("visit")
 
+  await markUpPhoto()
+  // If the copy were last, this would mark up the other photo.
   await markUpPhoto()
   await pressControl("Save changes")
 
   await expectServerRecords(owner, "visit", [
-    { photoIds: [expect.not.stringContaining(photoIds[0])] },
+    { photoIds: [expect.not.stringContaining(photoIds[0]), photoIds[1]] },
   ])
 })
 

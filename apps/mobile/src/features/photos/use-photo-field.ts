@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from "react"
 import { useStore } from "zustand"
 
 import { useWorkspace } from "@/features/workspace/workspace-context"
+import { applyPhotoChanges, listPhotoReplacements } from "@/sync/operation"
 
 import { type PhotoOwner, removeDraftPhoto } from "./draft-photos"
 import { useBackgroundCompression } from "./use-background-compression"
@@ -11,8 +12,9 @@ import { type PhotoSource, usePhotoPicker } from "./use-photo-picker"
 
 interface Options extends PhotoOwner {
   maxPhotoCount: number
-  /** When editing: the record's photos that the user has not removed. */
-  savedPhotoIds?: string[]
+  /** When editing: the record's photos, and those of them that the user has removed. */
+  recordPhotoIds?: string[]
+  removePhotoIds?: string[]
   onRemoveSavedPhoto?: (photoId: string) => void
 }
 
@@ -34,14 +36,20 @@ export function usePhotoField({
   draftName,
   ownerType,
   maxPhotoCount,
-  savedPhotoIds = [],
+  recordPhotoIds = [],
+  removePhotoIds = [],
   onRemoveSavedPhoto,
 }: Options): PhotoFieldState {
   const navigation = useNavigation()
   const workspace = useWorkspace()
   const camera = useCameraAccess()
   const files = useStore(workspace.drafts.store, (state) => state.drafts[draftName]?.files) ?? []
-  const photoIds = [...new Set([...savedPhotoIds, ...files.map(({ mediaId }) => mediaId)])]
+  const savedPhotoIds = recordPhotoIds.filter((photoId) => !removePhotoIds.includes(photoId))
+  const photoIds = applyPhotoChanges(recordPhotoIds, {
+    addPhotoIds: files.map(({ mediaId }) => mediaId),
+    removePhotoIds,
+    photoReplacements: listPhotoReplacements(files),
+  })
   const destination = { draftName, ownerType, maxPhotoCount, savedPhotoCount: savedPhotoIds.length }
   const picker = usePhotoPicker(destination)
   // The camera screen, or this form before it was reopened, can also have started a pick.

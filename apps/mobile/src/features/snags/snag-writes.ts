@@ -8,7 +8,7 @@ import { buildDraftName, type SnagDetails } from "./snag-form"
 import { formatSnagTitle, type Snag, truncateDescription, UNASSIGNED_NUMBER } from "./snag-rules"
 
 type NewSnag = SnagDetails & Pick<Schemas["SnagCreate"], "projectId" | "pin">
-type SnagChanges = Omit<Schemas["SnagUpdate"], "previous" | "addPhotoIds">
+type SnagChanges = Omit<Schemas["SnagUpdate"], "previous" | "addPhotoIds" | "photoReplacements">
 
 export const snagCollection: Collection<"snag"> = {
   recordType: "snag",

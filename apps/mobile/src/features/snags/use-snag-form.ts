@@ -23,7 +23,7 @@ export interface SnagFormOptions {
   /** The snag to edit. Without it, the form creates one. */
   snag?: Snag
   initialValues: SnagFormValues
-  /** A new snag's pin. It replaces the pin of a restored draft. */
+  /** A new snag's pin. A restored draft keeps its own. */
   pin?: SnagPin
 }
 
@@ -31,6 +31,8 @@ interface SnagForm {
   form: UseFormReturn<SnagFormValues>
   photos: PhotoFieldState
   guard: LeaveGuard
+  /** Whether the form opened with an unfinished draft. */
+  isRestored: boolean
   /** Takes the function to call with the saved values, which must close or replace the form. */
   save: Action<(values: SnagFormValues) => void>
   errorMessage: string | null
@@ -47,12 +49,14 @@ export function useSnagForm({ projectId, snag, initialValues, pin }: SnagFormOpt
     initialValues,
     shouldKeepDraft: snag ? undefined : hasSnagContent,
   })
+  const [isRestored] = useState(hasContent)
   const removePhotoIds = useWatch({ control: form.control, name: "removePhotoIds" })
   const photos = usePhotoField({
     draftName,
     ownerType: "snagBefore",
     maxPhotoCount: MAX_SNAG_PHOTO_COUNT,
-    savedPhotoIds: snag?.photoIds.filter((photoId) => !removePhotoIds.includes(photoId)),
+    recordPhotoIds: snag?.photoIds,
+    removePhotoIds,
     onRemoveSavedPhoto: (photoId) => form.setValue("removePhotoIds", [...removePhotoIds, photoId]),
   })
   const guard = useLeaveGuard(hasContent || photos.isAdding)
@@ -61,8 +65,8 @@ export function useSnagForm({ projectId, snag, initialValues, pin }: SnagFormOpt
   const isPhotoMissing = wasSubmittedWithoutPhoto && !hasPhoto
 
   useEffect(() => {
-    if (pin) form.setValue("pin", pin)
-  }, [form, pin])
+    if (pin && !isRestored) form.setValue("pin", pin)
+  }, [form, pin, isRestored])
 
   function writeSnag(values: SnagFormValues): Promise<void> {
     const draft = workspace.drafts.getDraft(draftName)
@@ -87,6 +91,7 @@ export function useSnagForm({ projectId, snag, initialValues, pin }: SnagFormOpt
     form,
     photos,
     guard,
+    isRestored,
     save,
     errorMessage: isPhotoMissing ? "Add a photo of the snag first." : save.errorMessage,
     discardDraft: () => workspace.drafts.removeDraft(draftName),

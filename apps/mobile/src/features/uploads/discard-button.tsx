@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatCount } from "@/lib/text"
-import type { Operation } from "@/sync/operation"
+import { mayBeRetracted, type Operation } from "@/sync/operation"
 
 export function DiscardButton({ operation }: { operation: Operation }): ReactNode {
   const { recovery } = useWorkspace()
@@ -45,16 +45,14 @@ function describeLoss(operation: Operation, dependants: Operation[]): string {
   return sentences.filter(Boolean).join(" ")
 }
 
-function describeOutcome({
-  kind,
-  title,
-  mayBeApplied,
-  deletePath,
-  clientNotice,
-}: Operation): string {
+function describeOutcome(operation: Operation): string {
+  const { kind, title, mayBeApplied, deletePath, clientNotice } = operation
   // Only a create with a `deletePath` can be reversed after its request was sent.
   if (mayBeApplied && !deletePath) {
     return "It may already have reached the server. If it has, discarding doesn't undo it, so check it once you have signal."
+  }
+  if (mayBeRetracted(operation)) {
+    return "What you hid, moved or removed may already have synced, and discarding doesn't undo that. The rest of this change is undone."
   }
   if (kind === "create") return "It hasn't synced, so it's gone for good."
   const clientWarning = clientNotice ? " The client keeps seeing it as it was." : ""

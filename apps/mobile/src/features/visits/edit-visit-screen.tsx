@@ -48,7 +48,8 @@ function EditVisitForm({ visit }: { visit: Visit }): ReactNode {
     draftName,
     ownerType: "visit",
     maxPhotoCount: MAX_VISIT_PHOTO_COUNT,
-    savedPhotoIds: visit.photoIds.filter((photoId) => !removePhotoIds.includes(photoId)),
+    recordPhotoIds: visit.photoIds,
+    removePhotoIds,
     onRemoveSavedPhoto: (photoId) => form.setValue("removePhotoIds", [...removePhotoIds, photoId]),
   })
   const guard = useLeaveGuard(hasContent || photos.isAdding)

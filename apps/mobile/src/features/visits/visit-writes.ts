@@ -2,13 +2,14 @@ import type { Schemas } from "@/api/types"
 import { formatShortDate } from "@/lib/dates"
 import type { Collection } from "@/sync/collection"
 import type { Draft } from "@/sync/drafts"
+import type { LocalFile } from "@/sync/operation"
 import type { SaveOptions } from "@/sync/record-writer"
 import type { Workspace } from "@/sync/workspace"
 
 import type { Visit } from "./visit-rules"
 
 type VisitFields = Required<Schemas["VisitFields"]>
-type VisitChanges = Omit<Schemas["VisitUpdate"], "previous" | "addPhotoIds">
+type VisitChanges = Omit<Schemas["VisitUpdate"], "previous" | "addPhotoIds" | "photoReplacements">
 
 export const visitCollection: Collection<"visit"> = {
   recordType: "visit",
@@ -44,12 +45,8 @@ export function updateVisit(
   draft?: Draft,
 ): Promise<void> {
   const addPhotoIds = draft?.files.map(({ mediaId }) => mediaId)
-  const { changeLabel, clientNotice } = describeChanges(visit, changes)
-  const options = {
-    draft,
-    changeLabel,
-    clientNotice: visit.visibleToClient ? clientNotice : undefined,
-  }
+  const { changeLabel, ...clientOptions } = describeChanges(visit, changes, draft?.files ?? [])
+  const options = { draft, changeLabel, ...(visit.visibleToClient && clientOptions) }
   return writer.updateRecord(visitCollection, visit, { ...changes, addPhotoIds }, options)
 }
 
@@ -58,16 +55,34 @@ export function deleteVisit({ writer }: Workspace, visit: Visit): Promise<void> 
   return writer.deleteRecord(visitCollection, visit, visit.visibleToClient ? { clientNotice } : {})
 }
 
-function describeChanges(visit: Visit, changes: VisitChanges): SaveOptions {
-  if (changes.projectId && changes.projectId !== visit.projectId) {
-    return { changeLabel: "Moved", clientNotice: buildClientNotice("the visit you moved") }
+function describeChanges(
+  visit: Visit,
+  { projectId, visibleToClient, removePhotoIds = [] }: VisitChanges,
+  files: LocalFile[],
+): SaveOptions {
+  if (visibleToClient === false && visit.visibleToClient) {
+    return {
+      changeLabel: "Hidden",
+      clientNotice: buildClientNotice("the visit you hid"),
+      retractionBody: { visibleToClient },
+    }
   }
-  if (changes.visibleToClient === false && visit.visibleToClient) {
-    return { changeLabel: "Hidden", clientNotice: buildClientNotice("the visit you hid") }
+  if (projectId && projectId !== visit.projectId) {
+    return {
+      changeLabel: "Moved",
+      clientNotice: buildClientNotice("the visit you moved"),
+      retractionBody: { projectId, previous: { projectId: visit.projectId } },
+    }
   }
-  if (changes.removePhotoIds?.length)
-    return { clientNotice: buildClientNotice("the photos you removed") }
-  return {}
+  if (removePhotoIds.length === 0) return {}
+  // An original stays until its marked-up copy has arrived.
+  const retractedIds = removePhotoIds.filter((photoId) =>
+    files.every(({ replacedPhotoId }) => replacedPhotoId !== photoId),
+  )
+  return {
+    clientNotice: buildClientNotice("the photos you removed"),
+    retractionBody: retractedIds.length > 0 ? { removePhotoIds: retractedIds } : undefined,
+  }
 }
 
 function buildClientNotice(subject: string): string {
