@@ -49,10 +49,12 @@ async function chooseHandedOver() {
   await pressControl("Handed over", "radio")
 }
 
+function findCardPhoto() {
+  return screen.findByLabelText("Photo for the contractor", { includeHiddenElements: true })
+}
+
 async function emitCardPhotoEvent(eventName) {
-  const options = { includeHiddenElements: true }
-  const photo = await screen.findByLabelText("Photo for the contractor", options)
-  fireEvent(photo, eventName, { nativeEvent: {} })
+  fireEvent(await findCardPhoto(), eventName, { nativeEvent: {} })
 }
 
 test("acceptance 8: a snag closes, with a date, only once it has an after photo", async () => {
@@ -213,9 +215,15 @@ test("Send to contractor asks which of several photos to send", async () => {
   await pressControl("Send to contractor")
   await pressControl("Photo 2", "radio")
 
-  const options = { includeHiddenElements: true }
-  const cardPhoto = await screen.findByLabelText("Photo for the contractor", options)
-  expect(cardPhoto).toHaveProp("recyclingKey", photoIds[1])
+  expect(await findCardPhoto()).toHaveProp("recyclingKey", photoIds[1])
+})
+
+test("the contractor's image fits the whole photo without stretching it", async () => {
+  await openSnag()
+
+  await pressControl("Send to contractor")
+
+  expect(await findCardPhoto()).toHaveProp("contentFit", "contain")
 })
 
 test("the details can be sent as text", async () => {
