@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto"
 import fs from "node:fs"
 
-import { screen } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 import { createDrawing, createRevision } from "@testing/drawings"
 import { getSandbox } from "@testing/sandbox"
 import { closeServerSnag, createServerSnag } from "@testing/snag-requests"
@@ -110,6 +110,37 @@ test("an unfinished snag keeps its pin through a restart", async () => {
   await pressControl("Save")
 
   await expectServerRecords(owner, "snag", [{ pin }])
+})
+
+describe("logging a snag on the sheet while another is unfinished", () => {
+  async function startSecondSnag() {
+    const context = await setUpSheet()
+    await showSheet(context.phone)
+    await startPinnedSnag(context.phone)
+    await pressControl("Close")
+    await pressControl("Finish later")
+    await touchSheet("longPress", { x: 200, y: 300 })
+    await pressControl("Log a new snag")
+    return context
+  }
+
+  test("can continue the unfinished one at its own pin", async () => {
+    const { owner, pin } = await startSecondSnag()
+
+    await pressControl("Continue that snag")
+    await pressControl("Save")
+
+    await expectServerRecords(owner, "snag", [{ description: "Cracked floor tile", pin }])
+  })
+
+  test("can discard it and start an empty one with a pin", async () => {
+    await startSecondSnag()
+
+    await pressControl("Discard it")
+
+    await waitFor(() => expect(screen.getByLabelText("Description")).toHaveDisplayValue(""))
+    expect(await screen.findByText("Pinned on A-101, Rev A")).toBeOnTheScreen()
+  })
 })
 
 test("an existing snag is pinned on the second page without any gesture", async () => {

@@ -14,6 +14,7 @@ export function NewSnagScreen({ route }: ScreenProps<"NewSnag">): ReactNode {
   const { projectId, pin } = route.params
   const project = useRecord("project", projectId)
   const [savedCount, setSavedCount] = useState(0)
+  const [resetCount, setResetCount] = useState(0)
   const [initialValues, setInitialValues] = useState(EMPTY_SNAG_VALUES)
   const savedLabel = savedCount > 0 && `${formatCount(savedCount, "snag")} saved`
 
@@ -32,12 +33,13 @@ export function NewSnagScreen({ route }: ScreenProps<"NewSnag">): ReactNode {
         subtitle={[savedLabel, project?.name].filter(Boolean).join(" · ")}
       />
       <SnagFormBody
-        key={savedCount}
+        key={savedCount + resetCount}
         projectId={projectId}
         initialValues={initialValues}
         pin={pin}
         // The next pinned snag starts on the sheet, at its own position.
         onAddAnother={pin ? undefined : startNextSnag}
+        onReset={() => setResetCount(resetCount + 1)}
       />
     </Screen>
   )

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 
 import { FormBody } from "@/components/form/form-body"
@@ -11,6 +11,7 @@ import { PhotoField } from "@/features/photos/photo-field"
 import { PinField } from "./pin-field"
 import { SnagFields } from "./snag-fields"
 import type { SnagFormValues } from "./snag-form"
+import { UnfinishedSnagDialog } from "./unfinished-snag-dialog"
 import { type SnagFormOptions, useSnagForm } from "./use-snag-form"
 import { useSnagSuggestions } from "./use-snag-suggestions"
 
@@ -23,13 +24,16 @@ const NEW_SNAG_LEAVE_DIALOG = {
 interface Props extends SnagFormOptions {
   /** Offers "Save and add another", and is called with the saved values. */
   onAddAnother?: (values: SnagFormValues) => void
+  /** Must remount the form. It is called after a restored draft has been discarded. */
+  onReset?: () => void
 }
 
-export function SnagFormBody({ onAddAnother, ...options }: Props): ReactNode {
+export function SnagFormBody({ onAddAnother, onReset, ...options }: Props): ReactNode {
   const navigation = useNavigation()
-  const { projectId, snag } = options
-  const { form, photos, guard, save, errorMessage, discardDraft } = useSnagForm(options)
+  const { projectId, snag, pin } = options
+  const { form, photos, guard, isRestored, save, errorMessage, discardDraft } = useSnagForm(options)
   const suggestions = useSnagSuggestions(projectId, snag?.id)
+  const [isDraftDialogOpen, setIsDraftDialogOpen] = useState(isRestored && pin !== undefined)
 
   function closeForm(): void {
     // The new row can be below the fold, or outside the list's filters.
@@ -66,6 +70,16 @@ export function SnagFormBody({ onAddAnother, ...options }: Props): ReactNode {
         <PhotoField field={photos} />
         <SnagFields form={form} suggestions={suggestions} />
       </FormBody>
+      {isDraftDialogOpen && (
+        <UnfinishedSnagDialog
+          values={form.getValues()}
+          onDiscard={async () => {
+            await discardDraft()
+            onReset?.()
+          }}
+          onClose={() => setIsDraftDialogOpen(false)}
+        />
+      )}
       <LeaveDialog guard={guard} onDiscard={discardDraft} {...(!snag && NEW_SNAG_LEAVE_DIALOG)} />
     </>
   )

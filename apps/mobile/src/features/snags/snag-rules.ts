@@ -23,7 +23,7 @@ export function formatSnagTitle(snag: Records["snag"]): string {
   return number ? `Snag ${number}` : "Snag"
 }
 
-export function truncateDescription({ description }: Records["snag"]): string {
+export function truncateDescription({ description }: Pick<Snag, "description">): string {
   const start = Array.from(description).slice(0, MAX_TITLE_DESCRIPTION_LENGTH).join("")
   return start === description ? description : `${start}…`
 }
