@@ -7,6 +7,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from corbel.error_handlers import build_body_limit_response
 
 DEFAULT_HEADERS = {
+    # The app has its own caches, and an HTTP cache's copy would outlive a sign-out.
     "Cache-Control": "no-store",
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",

@@ -73,6 +73,18 @@ def test_withdrawn_photo_fails_revalidation(owner, anonymous, visit, photo_path,
     assert anonymous.get(photo_path, headers={"If-None-Match": etag}).status_code == 404
 
 
+def test_photo_is_revalidated_on_every_view(anonymous, photo_path):
+    assert anonymous.get(photo_path).headers["Cache-Control"] == "private, no-cache"
+
+
+def test_revalidated_photo_stays_cacheable(anonymous, photo_path):
+    etag = anonymous.get(photo_path).headers["ETag"]
+
+    response = anonymous.get(photo_path, headers={"If-None-Match": etag})
+
+    assert response.headers["Cache-Control"] == "private, no-cache"
+
+
 def test_visible_photo_passes_revalidation(anonymous, photo_path):
     etag = anonymous.get(photo_path).headers["ETag"]
 

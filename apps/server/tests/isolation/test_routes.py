@@ -18,6 +18,8 @@ CASE_MODULES = [
 ]
 CASES = [case for module in CASE_MODULES for case in module.CASES]
 UNSCOPED_ROUTES = {route for module in CASE_MODULES for route in module.UNSCOPED_ROUTES}
+GET_CASES = [(route, build_request) for route, build_request in CASES if route.startswith("GET")]
+UNSCOPED_GET_ROUTES = sorted(route for route in UNSCOPED_ROUTES if route.startswith("GET"))
 PUBLIC_PATH_PATTERN = re.compile(r"/health|/auth/(request-code|verify|revoke)|/c/\{token\}.*")
 
 
@@ -56,10 +58,24 @@ def test_route_refuses_another_studio(owner, project, other_owner, route, build_
     assert owner.get("/sync", params={"cursor": cursor}).json()["changes"] == []
 
 
-@pytest.mark.parametrize("route", sorted(r for r in UNSCOPED_ROUTES if r.startswith("GET")))
+@pytest.mark.parametrize("route", UNSCOPED_GET_ROUTES)
 def test_unscoped_route_shows_nothing_of_another_studio(owner, project, other_owner, route):
     text = other_owner.request(*route.split()).raise_for_status().text
 
     assert [
         value for value in (owner.studio["id"], project["id"], owner.email) if value in text
     ] == []
+
+
+@pytest.mark.parametrize(("route", "build_request"), GET_CASES)
+def test_download_forbids_http_caching(owner, project, route, build_request):
+    response = owner.get(**build_request(owner, project, owner)).raise_for_status()
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize("route", UNSCOPED_GET_ROUTES)
+def test_unscoped_route_forbids_http_caching(owner, route):
+    response = owner.request(*route.split()).raise_for_status()
+
+    assert response.headers["Cache-Control"] == "no-store"

@@ -41,6 +41,9 @@ async def download_client_media(
 ) -> Response:
     media = await get_visible_media(session, link, media_id)
     try:
-        return await build_media_response(request, context.media_storage, media, width, crop)
+        response = await build_media_response(request, context.media_storage, media, width, crop)
     except NotFoundError as error:
         raise ContentUnavailableError(link) from error
+    # A browser may store the file, but revalidates it, so the access check runs on every view.
+    response.headers["Cache-Control"] = "private, no-cache"
+    return response

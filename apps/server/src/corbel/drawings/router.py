@@ -52,5 +52,4 @@ async def download_page(
     async with context.session_factory() as session:
         media = await service.get_revision_media(session, member.studio_id, drawing_id, revision_id)
     path = await get_page_image_path(context.media_storage, media, page_number)
-    # The app stores the file itself, and an HTTP cache's copy would outlive a sign-out.
-    return FileResponse(path, headers={"Cache-Control": "no-store"}, media_type=PAGE_MIME)
+    return FileResponse(path, media_type=PAGE_MIME)

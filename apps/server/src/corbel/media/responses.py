@@ -23,8 +23,7 @@ async def build_media_response(
         cropped_path = path.with_name(get_cropped_file_name(width))
         if await aiofiles.os.path.exists(cropped_path):
             path = cropped_path
-    # no-cache makes a browser revalidate, so the caller's access check runs on every view.
-    headers = {"Cache-Control": "private, no-cache", "ETag": f'"{media.sha256}-{path.stem}"'}
+    headers = {"ETag": f'"{media.sha256}-{path.stem}"'}
     if media.download_name and width is None:
         headers["Content-Disposition"] = build_content_disposition(media.download_name, "inline")
     if request.headers.get("If-None-Match") == headers["ETag"]:
