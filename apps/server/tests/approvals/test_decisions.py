@@ -84,6 +84,17 @@ def test_invalid_form_keeps_the_typed_text(choice, post_decision):
     assert "&lt;/textarea&gt; Honed</textarea>" in html
 
 
+@pytest.mark.parametrize("character", ["a", "न", "👷"], ids=["1 byte", "3 bytes", "4 bytes"])
+def test_comment_of_twenty_times_the_limit_is_returned_in_full(approval, post_decision, character):
+    comment = character * 80_000
+
+    assert f">{comment}</textarea>" in post_decision(approval, comment=comment).text
+
+
+def test_comment_with_a_hidden_character_is_returned_without_it(approval, post_decision):
+    assert ">Too dark</textarea>" in post_decision(approval, comment="Too\0 dark").text
+
+
 def test_line_break_counts_as_one_character(approval, post_decision):
     assert post_decision(approval, comment="a\r\n" * 1999 + "ab").status_code == 303
 
