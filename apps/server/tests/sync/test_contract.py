@@ -13,4 +13,4 @@ def test_create_accepts_every_field_that_an_edit_does(app):
             edit_fields = get_body_fields(document, operations["patch"])
             edit_only_fields |= edit_fields - get_body_fields(document, create)
 
-    assert edit_only_fields == {"previous", "addPhotoIds", "removePhotoIds"}
+    assert edit_only_fields == {"previous", "addPhotoIds", "removePhotoIds", "photoReplacements"}
