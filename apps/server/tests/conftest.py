@@ -20,15 +20,6 @@ from dev.settings import build_settings
 from tests.factories import generate_email
 
 
-@pytest.fixture(scope="session", autouse=True)
-def cache_subprocess_bytecode(pytestconfig):
-    """Poetry installs no bytecode, and compiling it is most of each subprocess's start-up."""
-    with pytest.MonkeyPatch.context() as monkeypatch:
-        monkeypatch.delenv("PYTHONDONTWRITEBYTECODE", raising=False)
-        monkeypatch.setenv("PYTHONPYCACHEPREFIX", str(pytestconfig.cache.mkdir("bytecode")))
-        yield
-
-
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
     with create_temporary_database() as database_url:
