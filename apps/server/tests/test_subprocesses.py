@@ -1,4 +1,6 @@
 import asyncio
+import subprocess
+import sys
 from datetime import timedelta
 
 import pytest
@@ -22,3 +24,14 @@ def test_module_is_killed_after_its_timeout():
         asyncio.run(
             run_module("timeit", "import time; time.sleep(60)", timeout=timedelta(seconds=0.2))
         )
+
+
+@pytest.mark.parametrize(
+    "module", ["corbel.media.image_worker", "corbel.media.pdf_worker", "corbel.reports.worker"]
+)
+def test_worker_starts_without_importing_the_frameworks(module):
+    command = [sys.executable, "-c", f"import sys, {module}; print(*sys.modules)"]
+
+    module_names = subprocess.check_output(command, text=True).split()
+
+    assert {"fastapi", "pydantic", "sqlalchemy"}.intersection(module_names) == set()

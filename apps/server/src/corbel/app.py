@@ -20,9 +20,10 @@ from corbel.media.storage import MediaStorage
 from corbel.middleware import BodyLimitErrorMiddleware, DefaultHeadersMiddleware
 from corbel.plans.receipts import ReceiptVerifier
 from corbel.routers import ROUTERS
-from corbel.schemas import MEGABYTE, ErrorRead
+from corbel.schemas import ErrorRead
 from corbel.settings import Settings
 from corbel.sync.notifications import ChangeListener
+from corbel.units import MEGABYTE
 
 
 def create_app(

@@ -14,8 +14,8 @@ from starlette.requests import ClientDisconnect
 from corbel.client_page.error_pages import is_client_page_request, render_error_page
 from corbel.database import UNAVAILABILITY_ERRORS
 from corbel.errors import ApiError
-from corbel.schemas import MEGABYTE
 from corbel.sync.writes import ReplayWithoutRecordError
+from corbel.units import MEGABYTE
 
 MAX_REPORTED_ERROR_COUNT = 10
 MAX_LOCATION_LENGTH = 100

@@ -16,7 +16,6 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-MEGABYTE = 1024 * 1024
 MAX_ITEM_COUNT = 1000
 MAX_UTC_OFFSET = timedelta(hours=14)
 ISO_DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")

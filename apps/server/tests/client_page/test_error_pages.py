@@ -1,6 +1,6 @@
 import pytest
 
-from corbel.schemas import MEGABYTE
+from corbel.units import MEGABYTE
 from dev.seed.approvals import build_request_path, create_approval
 from tests.factories import build_photo
 

@@ -5,7 +5,7 @@ from io import BytesIO
 import pytest
 
 from corbel.media.processing import write_photo_files
-from corbel.schemas import MEGABYTE
+from corbel.units import MEGABYTE
 from tests.factories import build_photo
 from tests.faults.factories import build_noise_photo, build_padded_pdf, build_upload
 from tests.utilities import get_error

@@ -6,7 +6,7 @@ from PIL import Image
 
 from corbel.media import image_worker
 from corbel.media.processing import FILE_WRITERS, ImageKind
-from corbel.schemas import MEGABYTE
+from corbel.units import MEGABYTE
 from dev.api_client import generate_id
 from tests.factories import build_photo, encode_image
 

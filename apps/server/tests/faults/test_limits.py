@@ -9,7 +9,7 @@ import psutil
 import pytest
 from PIL import Image
 
-from corbel.schemas import MEGABYTE
+from corbel.units import MEGABYTE
 from dev.api_client import generate_id
 from dev.seed.approvals import build_approval_body
 from tests.drawings.factories import build_blank_pdf

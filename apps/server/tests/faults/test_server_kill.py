@@ -1,6 +1,6 @@
 import os
 
-from corbel.schemas import MEGABYTE
+from corbel.units import MEGABYTE
 from tests.factories import build_photo, decode_response_image
 from tests.faults.factories import build_padded_pdf, build_upload, send_partial_request
 from tests.utilities import wait_until

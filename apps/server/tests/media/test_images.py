@@ -103,6 +103,13 @@ def test_photo_from_the_app_needs_no_subprocess(tmp_path, is_progressive):
     assert is_small_image(ImageKind.PHOTO, path)
 
 
+@pytest.mark.parametrize("size", [(2048, 1536), (2048, 2048)])
+def test_photo_from_the_app_is_not_spooled(monkeypatch, size):
+    monkeypatch.delattr(images, "SpooledTemporaryFile")
+
+    assert images.decode_image(BytesIO(build_photo(size)), 2048).size == size
+
+
 def test_small_photo_is_not_upscaled(publish_photo):
     assert publish_photo(build_photo((300, 200)), "?width=800").size == (300, 200)
 

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from corbel.context import Snapshot
 from corbel.errors import NotFoundError
 from corbel.media.models import Media
-from corbel.media.storage import VariantWidth
+from corbel.media.variants import VariantWidth
 from corbel.projects.models import SHARE_TOKEN_LENGTH, Project
 from corbel.studios.models import Studio
 from corbel.sync.sequencing import lock_studio

@@ -10,7 +10,7 @@ from corbel.client_page.sections import load_sections
 from corbel.context import Context, Snapshot
 from corbel.errors import NotFoundError
 from corbel.media.responses import build_media_response
-from corbel.media.storage import VariantWidth
+from corbel.media.variants import VariantWidth
 from corbel.visits.client_view import find_cover_photo_id, load_timeline
 
 router = APIRouter(prefix="/c/{token}", tags=["client page"], default_response_class=HTMLResponse)

@@ -10,7 +10,8 @@ from corbel.media.image_conversion import convert_image
 from corbel.media.models import Media
 from corbel.media.pdfs import PDF_MIME, render_pdf_page
 from corbel.media.processing import PAGE_LONG_EDGE, ImageKind
-from corbel.media.storage import FULL_SIZE_FILE_NAME, MediaStorage, flush_directory
+from corbel.media.storage import MediaStorage, flush_directory
+from corbel.media.variants import FULL_SIZE_FILE_NAME
 from corbel.subprocesses import SubprocessError, SubprocessTimeoutError
 
 PAGE_MIME = "image/webp"

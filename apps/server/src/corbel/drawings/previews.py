@@ -14,7 +14,8 @@ from corbel.drawings.models import DrawingRevision, PreviewTask
 from corbel.errors import NotFoundError
 from corbel.media.models import Media
 from corbel.media.pdfs import render_pdf_page
-from corbel.media.storage import VariantWidth, flush_directory, get_file_name
+from corbel.media.storage import flush_directory
+from corbel.media.variants import VariantWidth, get_file_name
 from corbel.subprocesses import SubprocessError
 from corbel.sync.sequencing import lock_studio
 

@@ -12,8 +12,8 @@ from corbel.media import image_worker
 from corbel.media.image_limits import JPEG_AND_PNG_FORMATS, check_dimensions
 from corbel.media.images import open_image
 from corbel.media.processing import FileProperties, ImageKind
-from corbel.schemas import MEGABYTE
 from corbel.subprocesses import SubprocessError, run_module
+from corbel.units import MEGABYTE
 
 MAX_SMALL_BYTE_COUNT = 8 * MEGABYTE
 MAX_SMALL_PIXEL_COUNT = 13_000_000

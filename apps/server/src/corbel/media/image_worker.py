@@ -1,4 +1,7 @@
-"""The subprocess that converts one large image. `corbel.media.image_conversion` starts it."""
+"""The subprocess that converts one large image. `corbel.media.image_conversion` starts it.
+
+It imports neither FastAPI nor SQLAlchemy, which keeps its start-up short.
+"""
 
 import json
 import resource
@@ -11,7 +14,7 @@ from corbel.errors import InvalidInputError
 from corbel.media.image_limits import check_dimensions
 from corbel.media.images import open_image
 from corbel.media.processing import FILE_WRITERS, FileProperties, ImageKind
-from corbel.schemas import MEGABYTE
+from corbel.units import MEGABYTE
 
 MAX_MEMORY_MEGABYTES = 1024
 

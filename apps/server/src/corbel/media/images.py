@@ -11,11 +11,12 @@ from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from corbel.errors import InvalidInputError
-from corbel.schemas import MEGABYTE
+from corbel.units import MEGABYTE
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "HEIF")
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
-STRIP_PIXEL_COUNT = 4_000_000
+# A photo from the app is a single strip.
+STRIP_PIXEL_COUNT = 2048 * 2048
 MAX_SPOOL_MEMORY_BYTE_COUNT = 16 * MEGABYTE
 # The Lanczos filter reads this many output rows' worth of source on each side of a row.
 LANCZOS_RADIUS = 3
@@ -50,8 +51,7 @@ def decode_image(
 ) -> Image.Image:
     """Return `source` in mode RGB or RGBA, downscaled to at most `max_long_edge` pixels.
 
-    Each Pillow operation copies its input, so the image is converted in strips. The strips are
-    spooled, so that the decoded source is freed before the result is allocated.
+    Each Pillow operation copies its input, so the image is converted in strips.
     """
     image = open_image(source)
     size = fit_size(image.size, (max_long_edge, max_long_edge))
@@ -60,20 +60,14 @@ def decode_image(
         image.load()
         orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
     mode = "RGBA" if keeps_transparency and image.has_transparency_data else "RGB"
+    is_single_strip = image.width * image.height <= STRIP_PIXEL_COUNT
 
-    with SpooledTemporaryFile(MAX_SPOOL_MEMORY_BYTE_COUNT) as spool:
-        for strip in convert_strips(image, size):
-            output = strip.convert(mode) if mode == "RGBA" else flatten_transparency(strip)
-            spool.write(output.tobytes())
-        del image
-        spool.seek(0)
-        result = Image.new(mode, size)
-        row_count = STRIP_PIXEL_COUNT // result.width
-        for top in range(0, result.height, row_count):
-            strip_size = (result.width, min(row_count, result.height - top))
-            pixels = spool.read(math.prod(strip_size) * len(mode))
-            result.paste(Image.frombytes(mode, strip_size, pixels), (0, top))
+    strips = convert_strips(image, size, mode)
+    # The generator has the only other reference, and frees the source after its last strip.
+    del image
+    result = next(strips) if is_single_strip else join_strips(strips, size, mode)
 
+    result.info.clear()
     result.getexif()[ExifTags.Base.Orientation] = orientation
     ImageOps.exif_transpose(result, in_place=True)
     return result
@@ -85,8 +79,8 @@ def fit_size(size: Size, max_size: Size) -> Size:
     return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
 
 
-def convert_strips(image: Image.Image, size: Size) -> Iterator[Image.Image]:
-    """Yield `image` at `size` in sRGB, as horizontal strips from top to bottom."""
+def convert_strips(image: Image.Image, size: Size, mode: str) -> Iterator[Image.Image]:
+    """Yield `image` at `size` in sRGB and `mode`, as horizontal strips from top to bottom."""
     width, height = size
     scale = image.height / height
     margin = math.ceil(LANCZOS_RADIUS * scale) if size != image.size else 0
@@ -99,7 +93,23 @@ def convert_strips(image: Image.Image, size: Size) -> Iterator[Image.Image]:
         strip = convert_to_8_bit(image.crop((0, crop_top, image.width, crop_bottom)))
         box = (0, source_top - crop_top, image.width, source_bottom - crop_top)
         strip = strip.resize((width, bottom - top), Image.Resampling.LANCZOS, box)
-        yield convert_to_srgb(strip, image.info.get("icc_profile"))
+        strip = convert_to_srgb(strip, image.info.get("icc_profile"))
+        yield strip.convert(mode) if mode == "RGBA" else flatten_transparency(strip)
+
+
+def join_strips(strips: Iterator[Image.Image], size: Size, mode: str) -> Image.Image:
+    """Spool `strips`, so that their source is freed before the result is allocated."""
+    with SpooledTemporaryFile(MAX_SPOOL_MEMORY_BYTE_COUNT) as spool:
+        for strip in strips:
+            spool.write(strip.tobytes())
+        spool.seek(0)
+        result = Image.new(mode, size)
+        row_count = STRIP_PIXEL_COUNT // result.width
+        for top in range(0, result.height, row_count):
+            strip_size = (result.width, min(row_count, result.height - top))
+            pixels = spool.read(math.prod(strip_size) * len(mode))
+            result.paste(Image.frombytes(mode, strip_size, pixels), (0, top))
+    return result
 
 
 def convert_to_8_bit(image: Image.Image) -> Image.Image:

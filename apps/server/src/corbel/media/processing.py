@@ -10,7 +10,12 @@ from typing import BinaryIO
 from PIL import Image, ImageOps
 
 from corbel.media.images import decode_image, encode_jpeg, fit_size
-from corbel.media.storage import FULL_SIZE_FILE_NAME, VariantWidth, get_file_name
+from corbel.media.variants import (
+    FULL_SIZE_FILE_NAME,
+    VariantWidth,
+    get_cropped_file_name,
+    get_file_name,
+)
 
 PHOTO_LONG_EDGE = 2048
 LOGO_LONG_EDGE = 1024
@@ -68,10 +73,6 @@ def write_page_file(source: BinaryIO, output_directory: Path) -> FileProperties:
     image = decode_image(source, PAGE_LONG_EDGE)
     image.save(output_directory / FULL_SIZE_FILE_NAME, "WEBP", quality=80, method=2)
     return FileProperties("image/webp", image.width, image.height)
-
-
-def get_cropped_file_name(width: VariantWidth) -> str:
-    return f"cropped-{get_file_name(width)}"
 
 
 def write_cropped_variants(image: Image.Image, output_directory: Path) -> None:

@@ -7,8 +7,8 @@ from fastapi.responses import FileResponse
 from corbel.errors import NotFoundError
 from corbel.media.file_names import build_content_disposition
 from corbel.media.models import Media
-from corbel.media.processing import get_cropped_file_name
-from corbel.media.storage import MediaStorage, VariantWidth
+from corbel.media.storage import MediaStorage
+from corbel.media.variants import VariantWidth, get_cropped_file_name
 
 
 async def build_media_response(

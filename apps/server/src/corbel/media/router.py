@@ -11,8 +11,8 @@ from corbel.media import service
 from corbel.media.models import Media
 from corbel.media.responses import build_media_response
 from corbel.media.schemas import MediaRead, MediaUpload
-from corbel.media.storage import VariantWidth
 from corbel.media.upload_form import MULTIPART_OVERHEAD, read_upload_form
+from corbel.media.variants import VariantWidth
 from corbel.reports.photo_cache import cache_snag_photo
 
 MAX_UPLOAD_BODY_SIZE = service.MAX_DRAWING_BYTE_COUNT + MULTIPART_OVERHEAD

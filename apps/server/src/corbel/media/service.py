@@ -18,11 +18,12 @@ from corbel.media.image_conversion import convert_image
 from corbel.media.models import OWNER_TABLE_NAMES, Media, OwnerType
 from corbel.media.processing import FileProperties, ImageKind
 from corbel.media.schemas import MediaUpload
-from corbel.media.storage import FULL_SIZE_FILE_NAME, flush_directory
-from corbel.schemas import MEGABYTE
+from corbel.media.storage import flush_directory
+from corbel.media.variants import FULL_SIZE_FILE_NAME
 from corbel.studios.models import Member
 from corbel.studios.service import set_logo
 from corbel.sync.writes import StudioWrite, begin_write
+from corbel.units import MEGABYTE
 
 MAX_PHOTO_BYTE_COUNT = 30 * MEGABYTE
 MAX_DRAWING_BYTE_COUNT = 200 * MEGABYTE

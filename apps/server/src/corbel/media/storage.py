@@ -6,7 +6,6 @@ import time
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from datetime import timedelta
-from enum import IntEnum
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -14,18 +13,7 @@ import aiofiles.os
 from anyio import to_thread
 
 from corbel.media.models import Media
-
-FULL_SIZE_FILE_NAME = "full"
-
-
-class VariantWidth(IntEnum):
-    SMALL = 400
-    MEDIUM = 800
-    LARGE = 1280
-
-
-def get_file_name(width: VariantWidth | None) -> str:
-    return FULL_SIZE_FILE_NAME if width is None else f"{width}.webp"
+from corbel.media.variants import VariantWidth, get_file_name
 
 
 class MediaStorage:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from corbel.database import get_current_time
 from corbel.media.models import Media
-from corbel.media.storage import VariantWidth
+from corbel.media.variants import VariantWidth
 from corbel.reports.job import ImageKind, ImageSource
 from corbel.reports.scope import ProjectScope
 

@@ -5,7 +5,8 @@ import logging
 from anyio import to_thread
 
 from corbel.media.models import Media, OwnerType
-from corbel.media.storage import MediaStorage, VariantWidth
+from corbel.media.storage import MediaStorage
+from corbel.media.variants import VariantWidth
 from corbel.reports.image_conversion import CACHED_PHOTO_FILE_NAME, get_cached_photo
 
 logger = logging.getLogger(__name__)

@@ -15,7 +15,8 @@ from corbel.auth.dependencies import CurrentMember
 from corbel.context import Context, Snapshot
 from corbel.formatting import format_local_date
 from corbel.media.models import Media
-from corbel.media.storage import MediaStorage, VariantWidth
+from corbel.media.storage import MediaStorage
+from corbel.media.variants import VariantWidth
 from corbel.projects.models import Project
 from corbel.studios.models import Member, Studio
 from corbel.sync.models import StudioRecord
