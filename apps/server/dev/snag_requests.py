@@ -1,4 +1,4 @@
-"""Snag requests, for the demo seed and the tests."""
+"""Snag requests, for the demo seed, the benchmark and the tests."""
 
 from dev.api_client import ApiClient, Json, generate_id
 

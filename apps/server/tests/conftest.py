@@ -137,3 +137,8 @@ def run_job(app, settings):
             await engine.dispose()
 
     return lambda job: asyncio.run(run_with_context(job))
+
+
+@pytest.fixture
+def studio_directory(owner, settings):
+    return settings.media_directory / owner.studio["id"]

@@ -1,6 +1,7 @@
-"""The demo studio's approval requests, and the API calls that create one."""
+"""The demo studio's approval requests."""
 
-from dev.api_client import ApiClient, Json, generate_id
+from dev.api_client import ApiClient, Json
+from dev.approval_requests import build_request_path, create_approval, create_choice
 from dev.seed.demo_media import read_photo
 
 # The decision and comment on the current revision of each sheet number.
@@ -29,37 +30,3 @@ def seed_approvals(client: ApiClient, projects: dict[str, Json]) -> None:
         "Oak veneer": read_photo("material-oak-veneer"),
     }
     create_choice(client, project, photos_by_label, description="Both are within the budget.")
-
-
-def build_request_path(project: Json, approval: Json) -> str:
-    return f"/c/{project['shareToken']}/approvals/{approval['id']}"
-
-
-def build_approval_body(project: Json, **fields: object) -> Json:
-    return {
-        "id": generate_id(),
-        "projectId": project["id"],
-        "type": "material",
-        "title": "Bar counter finish",
-        "description": "",
-        "photoIds": [],
-        **fields,
-    }
-
-
-def create_approval(client: ApiClient, project: Json, **fields: object) -> Json:
-    return client.post_json("/approvals", **build_approval_body(project, **fields))
-
-
-def create_choice(
-    client: ApiClient, project: Json, photos_by_label: dict[str, bytes], **fields: object
-) -> Json:
-    """Create a material request whose photos are alternatives."""
-    approval_id = generate_id()
-    labels = {
-        client.upload_media("approval", approval_id, photo): label
-        for label, photo in photos_by_label.items()
-    }
-    return create_approval(
-        client, project, id=approval_id, photoIds=list(labels), optionLabels=labels, **fields
-    )

@@ -10,6 +10,10 @@ def read_photo(name: str) -> bytes:
     return (DEMO_MEDIA_DIRECTORY / "photos" / f"{name}.jpg").read_bytes()
 
 
+def read_drawing(name: str) -> bytes:
+    return (DEMO_MEDIA_DIRECTORY / "drawings" / f"{name}.pdf").read_bytes()
+
+
 def get_relative_time(day_offset: int) -> datetime:
     return datetime.now().astimezone() + timedelta(days=day_offset)
 

@@ -2,7 +2,8 @@
 
 from typing import NamedTuple
 
-from dev.api_client import ApiClient, Json, generate_id
+from dev.api_client import ApiClient, Json
+from dev.fee_requests import create_milestone, create_payment
 from dev.seed.demo_media import get_relative_date
 
 
@@ -30,15 +31,12 @@ MILESTONES_BY_PROJECT = {
 def seed_fees(client: ApiClient, projects: dict[str, Json]) -> None:
     for project_name, milestones in MILESTONES_BY_PROJECT.items():
         for milestone in milestones:
-            record = client.post_json(
-                "/milestones",
-                id=generate_id(),
-                projectId=projects[project_name]["id"],
+            record = create_milestone(
+                client,
+                projects[project_name],
                 name=milestone.name,
                 billedAmount=milestone.billed_amount,
                 billedDate=get_relative_date(milestone.day_offset),
-                receivedAmount="0",
             )
-            path = f"/milestones/{record['id']}/payments"
             for day_offset, amount in milestone.payments_by_day_offset.items():
-                client.post_json(path, amount=amount, date=get_relative_date(day_offset))
+                create_payment(client, record, amount=amount, date=get_relative_date(day_offset))

@@ -1,7 +1,7 @@
 import pytest
 
-from dev.seed.approvals import build_request_path, create_approval, create_choice
-from dev.seed.drawings import create_drawing, create_revision
+from dev.approval_requests import build_request_path, create_approval, create_choice
+from dev.drawing_requests import create_drawing, create_revision
 from tests.factories import build_photo
 
 

@@ -1,7 +1,7 @@
 import pytest
 
-from dev.seed.approvals import build_approval_body, create_approval
-from dev.seed.drawings import create_revision
+from dev.approval_requests import build_approval_body, create_approval
+from dev.drawing_requests import create_revision
 from tests.factories import build_photo
 from tests.utilities import get_error
 

@@ -5,7 +5,7 @@ import pytest
 
 from corbel.mail.mailer import MailError
 from corbel.mail.queue import send_queued_mail
-from dev.seed.approvals import create_approval
+from dev.approval_requests import create_approval
 from tests.utilities import run_concurrently, wait_until
 
 

@@ -4,7 +4,7 @@ from functools import partial
 import psycopg
 import pytest
 
-from dev.seed.drawings import upload_revision_file
+from dev.drawing_requests import upload_revision_file
 from tests.factories import build_photo
 from tests.utilities import run_concurrently, wait_until
 

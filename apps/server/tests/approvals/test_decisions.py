@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 import pytest
 
 from corbel.hashing import compute_keyed_hash
-from dev.seed.approvals import create_approval
+from dev.approval_requests import create_approval
 
 
 def test_decision_stores_the_response(approval, post_decision, reload_approval):

@@ -1,8 +1,9 @@
 import hashlib
 import re
 
-from dev.seed.approvals import create_approval
-from dev.seed.drawings import create_revision, read_drawing
+from dev.approval_requests import create_approval
+from dev.drawing_requests import create_revision
+from dev.seed.demo_media import read_drawing
 from tests.drawings.factories import issue_drawing
 from tests.factories import build_photo
 

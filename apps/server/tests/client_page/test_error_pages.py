@@ -1,7 +1,7 @@
 import pytest
 
 from corbel.units import MEGABYTE
-from dev.seed.approvals import build_request_path, create_approval
+from dev.approval_requests import build_request_path, create_approval
 from tests.factories import build_photo
 
 FORM_HEADERS = {"Content-Type": "application/x-www-form-urlencoded"}

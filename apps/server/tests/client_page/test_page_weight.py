@@ -2,11 +2,11 @@ import pytest
 from PIL import Image
 
 from bench.query_count import count_queries
-from dev.seed.approvals import create_approval
+from dev.approval_requests import create_approval
+from dev.fee_requests import create_milestone, create_payment
 from dev.snag_requests import create_snag
 from tests.drawings.factories import issue_drawing
 from tests.factories import build_photo, decode_response_image, encode_image
-from tests.fees.factories import create_milestone, create_payment
 
 PAGE_PATHS = ["", "/visits", "/drawings", "/approvals", "/fees"]
 

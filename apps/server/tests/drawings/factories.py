@@ -2,7 +2,7 @@ from io import BytesIO
 
 from pypdfium2 import PdfDocument
 
-from dev.seed.drawings import create_drawing, create_revision
+from dev.drawing_requests import create_drawing, create_revision
 
 
 def encode_pdf(document):

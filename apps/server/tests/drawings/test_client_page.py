@@ -5,7 +5,7 @@ from zipfile import ZipFile
 import pytest
 
 from corbel.drawings import client_view
-from dev.seed.drawings import create_drawing, create_revision, upload_revision_file
+from dev.drawing_requests import create_drawing, create_revision, upload_revision_file
 from tests.drawings.factories import REVISION_A, REVISION_B, issue_drawing
 from tests.factories import build_photo
 

@@ -1,6 +1,6 @@
 import pytest
 
-from dev.seed.drawings import (
+from dev.drawing_requests import (
     build_drawing_body,
     create_drawing,
     create_revision,

@@ -4,7 +4,7 @@ from pypdfium2 import PdfDocument
 
 from corbel.drawings.previews import render_pending_previews
 from dev.api_client import generate_id
-from dev.seed.drawings import read_drawing
+from dev.seed.demo_media import read_drawing
 from tests.drawings.factories import (
     REVISION_A,
     build_blank_pdf,

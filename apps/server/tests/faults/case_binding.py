@@ -3,12 +3,12 @@
 from functools import cached_property
 
 from dev.api_client import generate_id
+from dev.approval_requests import create_approval
+from dev.drawing_requests import create_drawing, create_revision
+from dev.fee_requests import create_milestone, create_payment
 from dev.receipts import generate_receipt
-from dev.seed.approvals import create_approval
-from dev.seed.drawings import create_drawing, create_revision
 from dev.snag_requests import create_snag
 from tests.factories import build_photo, generate_email
-from tests.fees.factories import create_milestone, create_payment
 
 SUBSTITUTION_PROBABILITY = 0.9
 PHOTO = build_photo()

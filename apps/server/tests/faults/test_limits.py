@@ -11,7 +11,7 @@ from PIL import Image
 
 from corbel.units import MEGABYTE
 from dev.api_client import generate_id
-from dev.seed.approvals import build_approval_body
+from dev.approval_requests import build_approval_body
 from tests.drawings.factories import build_blank_pdf
 from tests.factories import build_photo, encode_image
 from tests.faults.factories import build_upload, send_partial_request

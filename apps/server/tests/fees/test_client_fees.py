@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.fees.factories import create_milestone
+from dev.fee_requests import create_milestone
 
 
 def show_fees(owner, project):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.fees.factories import build_milestone_body, create_milestone, create_payment
+from dev.fee_requests import build_milestone_body, create_milestone, create_payment
 from tests.utilities import get_error
 
 INVALID_AMOUNTS = [

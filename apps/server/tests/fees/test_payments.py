@@ -1,7 +1,7 @@
 import pytest
 
 from dev.api_client import generate_id
-from tests.fees.factories import build_payment_request, create_milestone, create_payment
+from dev.fee_requests import build_payment_request, create_milestone, create_payment
 from tests.utilities import get_error, run_concurrently
 
 

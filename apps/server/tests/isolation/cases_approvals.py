@@ -1,5 +1,5 @@
-from dev.seed.approvals import build_approval_body, create_approval
-from dev.seed.drawings import create_drawing, create_revision
+from dev.approval_requests import build_approval_body, create_approval
+from dev.drawing_requests import create_drawing, create_revision
 from tests.factories import build_photo
 
 

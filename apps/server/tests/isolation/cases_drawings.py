@@ -1,4 +1,4 @@
-from dev.seed.drawings import (
+from dev.drawing_requests import (
     build_drawing_body,
     create_drawing,
     create_revision,

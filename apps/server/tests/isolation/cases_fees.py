@@ -1,4 +1,4 @@
-from tests.fees.factories import (
+from dev.fee_requests import (
     build_milestone_body,
     build_payment_request,
     create_milestone,

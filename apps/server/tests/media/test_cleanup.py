@@ -1,6 +1,9 @@
+import pytest
+
 from corbel.media.cleanup import expire_abandoned_uploads, purge_deleted_media
 from dev.api_client import build_visit_body, generate_id
 from tests.factories import build_photo
+from tests.records import add_drawing, add_every_record_type, add_snag, add_visit
 from tests.utilities import get_error, wait_until
 
 
@@ -9,11 +12,28 @@ def backdate_media(database, media_id):
     database.execute(statement, [media_id])
 
 
-def test_project_delete_removes_its_files(owner, project, settings, run_job):
+def test_project_delete_removes_its_files(owner, project, studio_directory, run_job):
     owner.create_visit(project, [build_photo()] * 2)
-    studio_directory = settings.media_directory / owner.studio["id"]
 
     owner.delete(f"/projects/{project['id']}")
+    run_job(purge_deleted_media)
+
+    assert wait_until(lambda: not any(studio_directory.iterdir()))
+
+
+@pytest.mark.parametrize("add_records", [add_visit, add_drawing, add_snag, add_every_record_type])
+def test_record_deletion_removes_its_files(owner, project, studio_directory, run_job, add_records):
+    owner.delete(add_records(owner, project))
+
+    run_job(purge_deleted_media)
+
+    assert wait_until(lambda: not any(studio_directory.iterdir()))
+
+
+def test_photo_removal_removes_its_files(owner, project, studio_directory, run_job):
+    visit = owner.create_visit(project, [build_photo()])
+
+    owner.patch_json(f"/visits/{visit['id']}", removePhotoIds=visit["photoIds"])
     run_job(purge_deleted_media)
 
     assert wait_until(lambda: not any(studio_directory.iterdir()))

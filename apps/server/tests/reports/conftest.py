@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from dev.seed.approvals import build_request_path
+from dev.approval_requests import build_request_path
 from dev.snag_requests import create_snag
 from tests.factories import build_photo
 from tests.reports.pdf_reader import download_pdf

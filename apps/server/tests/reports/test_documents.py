@@ -2,12 +2,12 @@ import hashlib
 
 import pytest
 
-from dev.seed.approvals import create_approval
-from dev.seed.drawings import create_drawing, create_revision
+from dev.approval_requests import create_approval
+from dev.drawing_requests import create_drawing, create_revision
+from dev.fee_requests import create_milestone, create_payment
 from dev.snag_requests import close_snag
 from tests.drawings.factories import REVISION_A, issue_drawing
 from tests.factories import build_photo
-from tests.fees.factories import create_milestone, create_payment
 from tests.snags.factories import create_pin
 
 

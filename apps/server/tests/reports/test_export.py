@@ -7,12 +7,12 @@ from zipfile import ZipFile
 import pytest
 
 from corbel.export.csv_files import format_cell
-from dev.seed.approvals import create_choice
-from dev.seed.drawings import create_drawing, create_revision
+from dev.approval_requests import create_choice
+from dev.drawing_requests import create_drawing, create_revision
+from dev.fee_requests import create_milestone
 from dev.snag_requests import close_snag
 from tests.drawings.factories import REVISION_A, REVISION_B, issue_drawing
 from tests.factories import build_photo
-from tests.fees.factories import create_milestone
 from tests.snags.factories import create_pin
 
 

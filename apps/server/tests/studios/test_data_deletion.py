@@ -1,61 +1,14 @@
 import asyncio
 
-import pytest
 from psycopg import sql
 
 from corbel.data_deletion import purge
 from corbel.data_deletion.purge import purge_deleted_studios
 from corbel.database import Base
-from corbel.media.cleanup import purge_deleted_media
 from dev.api_client import build_visit_body, generate_id
-from dev.seed.demo_media import DEMO_MEDIA_DIRECTORY
 from tests.factories import build_photo, generate_email
+from tests.records import add_every_record_type, add_visit
 from tests.utilities import get_error, run_concurrently, wait_until
-
-PDF_PATH = DEMO_MEDIA_DIRECTORY / "drawings" / "A-101 Ground Floor Plan Rev A.pdf"
-
-
-def create_with_photo(client, path, owner_type, project, **fields):
-    record_id = generate_id()
-    photo_ids = [client.upload_media(owner_type, record_id, build_photo())]
-    return client.post_json(
-        path, id=record_id, projectId=project["id"], photoIds=photo_ids, **fields
-    )
-
-
-def add_visit(client, project):
-    return f"/visits/{client.create_visit(project, [build_photo()])['id']}"
-
-
-def add_drawing(client, project):
-    drawing = client.post_json("/drawings", id=generate_id(), projectId=project["id"], title="Plan")
-    path = f"/drawings/{drawing['id']}"
-    for label, content in (("A", build_photo()), ("B", PDF_PATH.read_bytes())):
-        revision = {"id": generate_id(), "label": label, "isGFC": False}
-        media_id = client.upload_media("drawingRevision", revision["id"], content)
-        client.post_json(f"{path}/revisions", mediaId=media_id, **revision)
-    return path
-
-
-def add_snag(client, project):
-    fields = {"description": "Chipped tile", "contractorName": "Tiler"}
-    snag = create_with_photo(client, "/snags", "snagBefore", project, **fields)
-    after_photo_id = client.upload_media("snagAfter", snag["id"], build_photo())
-    client.post_json(f"/snags/{snag['id']}/close", photoIds=[after_photo_id])
-    return f"/snags/{snag['id']}"
-
-
-def add_every_record_type(client, project):
-    for add_record in (add_visit, add_drawing, add_snag):
-        add_record(client, project)
-    fields = {"type": "material", "title": "Oak", "description": "Oiled"}
-    approval = create_with_photo(client, "/approvals", "approval", project, **fields)
-    decision_path = f"/c/{project['shareToken']}/approvals/{approval['id']}"
-    client.post(decision_path, data={"decision": "approved"})
-    fields = {"name": "Concept", "billedAmount": "10.00", "receivedAmount": "0.00"}
-    milestone = client.post_json("/milestones", id=generate_id(), projectId=project["id"], **fields)
-    client.post_json(f"/milestones/{milestone['id']}/payments", amount="5.00", date="2026-12-08")
-    return f"/projects/{project['id']}"
 
 
 def read_rows_containing(database, *values):
@@ -68,11 +21,6 @@ def read_rows_containing(database, *values):
         if rows := result.fetchall():
             rows_by_table[table_name] = rows
     return rows_by_table
-
-
-@pytest.fixture
-def studio_directory(owner, settings):
-    return settings.media_directory / owner.studio["id"]
 
 
 def test_links_stop_at_once(owner, link_path, anonymous):
@@ -196,21 +144,3 @@ def test_removed_member_can_erase_their_details_later(owner, teammate, sign_in, 
 
 def test_owner_cannot_delete_only_their_account(owner):
     assert get_error(owner.delete("/account")) == (409, "owner_cannot_leave")
-
-
-@pytest.mark.parametrize("add_records", [add_visit, add_drawing, add_snag, add_every_record_type])
-def test_record_deletion_removes_its_files(owner, project, studio_directory, run_job, add_records):
-    owner.delete(add_records(owner, project))
-
-    run_job(purge_deleted_media)
-
-    assert wait_until(lambda: not any(studio_directory.iterdir()))
-
-
-def test_photo_removal_removes_its_files(owner, project, studio_directory, run_job):
-    visit = owner.create_visit(project, [build_photo()])
-
-    owner.patch_json(f"/visits/{visit['id']}", removePhotoIds=visit["photoIds"])
-    run_job(purge_deleted_media)
-
-    assert wait_until(lambda: not any(studio_directory.iterdir()))
