@@ -6,7 +6,7 @@ from uuid import uuid4
 
 import httpx
 
-from dev.mailers import RecordingMailer
+from dev.mailers import Inbox
 from dev.receipts import generate_receipt
 
 Json = dict[str, Any]
@@ -33,9 +33,9 @@ class ApiClient(httpx.Client):
             base_url=base_url, headers=headers, timeout=60, trust_env=False, verify=SSL_CONTEXT
         )
 
-    def sign_in(self, mailer: RecordingMailer, email: str) -> Json:
+    def sign_in(self, inbox: Inbox, email: str) -> Json:
         self.post_json("/auth/request-code", email=email)
-        session = self.post_json("/auth/verify", email=email, code=mailer.get_latest_code(email))
+        session = self.post_json("/auth/verify", email=email, code=inbox.get_latest_code(email))
         self.email = email
         self.token = session["token"]
         self.headers["Authorization"] = f"Bearer {self.token}"

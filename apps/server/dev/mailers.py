@@ -1,8 +1,14 @@
 """Stand-ins for the SMTP mailer."""
 
 import re
+from typing import Protocol
 
 from corbel.mail.mailer import Mail
+
+
+class Inbox(Protocol):
+    def get_latest_code(self, email: str) -> str:
+        """Return the sign-in code that was last sent to `email`."""
 
 
 class RecordingMailer:
@@ -19,5 +25,9 @@ class RecordingMailer:
 
     def get_latest_code(self, email: str) -> str:
         bodies = "".join(mail.body for mail in self.messages if mail.recipient == email)
-        code: str = re.findall(r"code is (\d{6})", bodies)[-1]
-        return code
+        return parse_latest_code(bodies)
+
+
+def parse_latest_code(mail_text: str) -> str:
+    code: str = re.findall(r"code is (\d{6})", mail_text)[-1]
+    return code

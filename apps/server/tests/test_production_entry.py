@@ -1,28 +1,30 @@
-import re
-
 import pytest
 from websockets.exceptions import InvalidStatus
 from websockets.sync.client import connect
 
 from corbel.settings import Settings, load_settings
 from dev.api_client import ApiClient
-from dev.production_sandbox import build_environment, run_production_entry, run_smtp_server
+from dev.production_entry import build_environment, run_production_entry
+from dev.smtp_server import DirectoryInbox, run_smtp_server
 from tests.factories import generate_email
 
 
 @pytest.fixture
-def environment(settings, tmp_path):
-    with run_smtp_server(tmp_path / "mail") as smtp_port:
+def inbox(tmp_path):
+    return DirectoryInbox(tmp_path)
+
+
+@pytest.fixture
+def environment(settings, inbox):
+    with run_smtp_server(inbox) as smtp_port:
         yield build_environment(settings.database_url, settings.media_directory, smtp_port)
 
 
-def test_code_sent_over_smtp_signs_in(environment, tmp_path):
+def test_code_sent_over_smtp_signs_in(environment, inbox):
     email = generate_email()
 
     with run_production_entry(environment), ApiClient(environment["PUBLIC_URL"]) as client:
-        client.post_json("/auth/request-code", email=email)
-        code = re.search(r"\d{6}", (tmp_path / "mail" / email).read_text())[0]
-        session = client.post_json("/auth/verify", email=email, code=code)
+        session = client.sign_in(inbox, email)
 
     assert session["email"] == email
 

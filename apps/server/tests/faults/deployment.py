@@ -1,13 +1,12 @@
-import re
 from contextlib import ExitStack
 
 import psycopg
-from aiosmtpd.controller import Controller
 from websockets.sync.client import connect
 
 from dev.api_client import ApiClient
-from dev.production_sandbox import MailDirectoryHandler, build_environment, run_production_entry
+from dev.production_entry import build_environment, run_production_entry
 from dev.server_thread import find_free_port
+from dev.smtp_server import DirectoryInbox, run_smtp_server
 from tests.factories import generate_email
 
 
@@ -17,9 +16,8 @@ class Deployment(ExitStack):
     def __init__(self, database_url, directory):
         super().__init__()
         self.media_directory = directory / "media"
-        self.mail_directory = directory / "mail"
+        self.inbox = DirectoryInbox(directory / "mail")
         self.spool_directory = directory / "spool"
-        self.mail_directory.mkdir()
         self.spool_directory.mkdir()
         self.smtp_port = find_free_port()
         self.environment = build_environment(database_url, self.media_directory, self.smtp_port)
@@ -36,24 +34,14 @@ class Deployment(ExitStack):
         self.process.wait()
 
     def start_smtp(self):
-        handler = MailDirectoryHandler(self.mail_directory)
-        controller = Controller(handler, "127.0.0.1", self.smtp_port)
-        controller.start()
-        self.smtp_stack.callback(controller.stop)
+        self.smtp_stack.enter_context(run_smtp_server(self.inbox, self.smtp_port))
 
     def stop_smtp(self):
         self.smtp_stack.close()
 
-    def read_mail(self, email):
-        path = self.mail_directory / email
-        return path.read_text() if path.exists() else ""
-
-    def get_latest_code(self, email):
-        return re.findall(r"code is (\d{6})", self.read_mail(email))[-1]
-
     def create_owner(self):
         owner = self.enter_context(ApiClient(self.url))
-        owner.sign_in(self, generate_email())
+        owner.sign_in(self.inbox, generate_email())
         owner.create_studio()
         return owner
 
