@@ -32,13 +32,14 @@ def get_cropped_photo(owner, project, anonymous, link_path):
 
 def test_query_count_does_not_grow_with_the_records(owner, project, settings, link_path):
     owner.patch_json(f"/projects/{project['id']}", showFeesToClient=True)
+    paths = [link_path + path for path in PAGE_PATHS]
     add_records(owner, project, 0)
-    initial_counts = [count_queries(settings, link_path + path) for path in PAGE_PATHS]
+    initial_counts = count_queries(settings, paths)
 
     for index in range(1, 4):
         add_records(owner, project, index)
 
-    final_counts = [count_queries(settings, link_path + path) for path in PAGE_PATHS]
+    final_counts = count_queries(settings, paths)
     assert final_counts == initial_counts == [9, 2, 3, 2, 3]
 
 

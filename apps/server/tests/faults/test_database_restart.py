@@ -29,6 +29,17 @@ def database_url(cluster):
     return cluster.database_url
 
 
+@pytest.fixture
+def read_log(capfd):
+    chunks = []
+
+    def read_standard_error():
+        chunks.append(capfd.readouterr().err)
+        return "".join(chunks)
+
+    return read_standard_error
+
+
 def retry_while_unavailable(send_request, *arguments, **options):
     deadline = time.monotonic() + 60
     response = send_request(*arguments, **options)
@@ -86,7 +97,7 @@ def test_restarts_under_load_lose_and_duplicate_nothing(cluster, deployment):
     assert {owner.get(f"/media/{visit['photoIds'][0]}").status_code for visit in visits} == {200}
 
 
-def test_outage_is_reported_and_live_updates_resume_after_it(capfd, cluster, stopped_deployment):
+def test_outage_is_reported_and_live_updates_resume_after_it(read_log, cluster, stopped_deployment):
     deployment = stopped_deployment
     deployment.start_server()
     owner = deployment.create_owner()
@@ -102,8 +113,7 @@ def test_outage_is_reported_and_live_updates_resume_after_it(capfd, cluster, sto
     with pytest.raises(ConnectionClosed) as closure:
         receive_event_type(deployment.open_events(owner.token))
     assert closure.value.rcvd.code == CloseCode.TRY_AGAIN_LATER
-    # Outlasts the shortest job interval.
-    time.sleep(2.5)
+    assert wait_until(lambda: "failed and will be repeated" in read_log())
     cluster.start_server()
 
     # The first event stands for the notifications that the outage can have dropped.
@@ -112,4 +122,4 @@ def test_outage_is_reported_and_live_updates_resume_after_it(capfd, cluster, sto
         receive_event_type(websocket, timeout=0.2)
     owner.create_visit(project)
     assert receive_event_type(websocket) == "changed"
-    assert "Traceback" not in capfd.readouterr().err
+    assert "Traceback" not in read_log()

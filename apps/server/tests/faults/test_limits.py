@@ -1,6 +1,5 @@
 import json
 import struct
-import zlib
 from concurrent.futures import ThreadPoolExecutor, wait
 from http.client import HTTPResponse
 from itertools import chain, repeat
@@ -13,25 +12,12 @@ from corbel.units import MEGABYTE
 from dev.api_client import generate_id
 from dev.approval_requests import build_approval_body
 from tests.drawings.factories import build_blank_pdf
-from tests.factories import build_photo, encode_image
+from tests.factories import build_blank_png, build_photo, encode_image
 from tests.faults.factories import build_upload, send_partial_request
 
 MAX_MEMORY_INCREASE = 64 * MEGABYTE
 MULTIPART_TYPE = "multipart/form-data; boundary=x"
 FILE_PART_HEADER = b'--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
-
-
-def build_blank_png(edge):
-    """Return a 1-bit PNG of a few kilobytes that decodes to `edge` squared bytes."""
-    chunks = [
-        b"IHDR" + struct.pack(">IIBBBBB", edge, edge, 1, 0, 0, 0, 0),
-        b"IDAT" + zlib.compress(bytes((edge // 8 + 1) * edge)),
-        b"IEND",
-    ]
-    return b"\x89PNG\r\n\x1a\n" + b"".join(
-        struct.pack(">I", len(chunk) - 4) + chunk + struct.pack(">I", zlib.crc32(chunk))
-        for chunk in chunks
-    )
 
 
 def build_progressive_header(edge):

@@ -6,8 +6,9 @@ from PIL import ExifTags, Image, ImageChops, ImageCms
 from corbel.media import images
 from corbel.media.image_conversion import is_small_image
 from corbel.media.processing import ImageKind
+from corbel.units import MEGABYTE
 from dev.api_client import generate_id
-from tests.factories import build_photo, decode_response_image, encode_image
+from tests.factories import build_blank_png, build_photo, decode_response_image, encode_image
 from tests.utilities import get_error
 
 RED = pytest.approx((255, 0, 0), abs=12)
@@ -25,6 +26,16 @@ STORED_TRANSPOSITIONS = {
 }
 
 
+def build_oriented_photo(size, orientation):
+    """Return a JPEG of a blue scene whose top left corner is red."""
+    scene = Image.new("RGB", size, "blue")
+    scene.paste("red", (0, 0, size[1] // 3, size[1] // 3))
+    stored = scene if orientation == 1 else scene.transpose(STORED_TRANSPOSITIONS[orientation])
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    return encode_image(stored, exif=exif)
+
+
 @pytest.fixture
 def publish_photo(owner, project, anonymous, link_path):
     def upload_and_view(content, query=""):
@@ -35,16 +46,17 @@ def publish_photo(owner, project, anonymous, link_path):
 
 
 @pytest.mark.parametrize("orientation", range(1, 9))
-def test_photo_is_upright_and_at_most_2048_pixels(publish_photo, orientation):
-    scene = Image.new("RGB", (3000, 1500), "blue")
-    scene.paste("red", (0, 0, 500, 500))
-    stored = scene if orientation == 1 else scene.transpose(STORED_TRANSPOSITIONS[orientation])
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = orientation
+def test_photo_is_upright(publish_photo, orientation):
+    image = publish_photo(build_oriented_photo((300, 150), orientation))
 
-    image = publish_photo(encode_image(stored, exif=exif))
+    assert (image.size, image.getpixel((20, 20))) == ((300, 150), RED)
 
-    assert (image.size, image.getpixel((50, 50))) == ((2048, 1024), RED)
+
+@pytest.mark.parametrize("orientation", [1, 6])
+def test_large_photo_is_downscaled_to_2048_pixels(publish_photo, orientation):
+    image = publish_photo(build_oriented_photo((3000, 1500), orientation))
+
+    assert (image.size, image.getpixel((20, 20))) == ((2048, 1024), RED)
 
 
 @pytest.mark.parametrize("query", ["", "?width=400"])
@@ -129,10 +141,18 @@ def test_variant_is_webp_at_its_width(publish_photo, width):
         (encode_image(NOISE, "PNG")[:5000], (400, "damaged_file")),
         (encode_image(NOISE, "HEIF")[:5000], (400, "damaged_file")),
         (b"<svg xmlns='http://www.w3.org/2000/svg'/>", (400, "unsupported_file")),
-        (bytes(30 * 1024 * 1024 + 1), (413, "file_too_large")),
-        (encode_image(Image.new("1", (11_000, 10_001)), "PNG"), (400, "too_many_pixels")),
+        (bytes(30 * MEGABYTE + 1), (413, "file_too_large")),
+        (build_blank_png(10_496), (400, "too_many_pixels")),
     ],
-    ids=["empty", "cut-jpeg", "cut-png", "cut-heif", "svg", "over-30-mb", "over-110-megapixels"],
+    ids=[
+        "empty",
+        "truncated-jpeg",
+        "truncated-png",
+        "truncated-heif",
+        "svg",
+        "over-30-mb",
+        "over-110-megapixels",
+    ],
 )
 def test_bad_file_is_refused_with_its_cause(owner, content, expected_error):
     assert get_error(owner.post_media("visit", generate_id(), content)) == expected_error
