@@ -3,7 +3,6 @@ import pytest
 from corbel.app import create_app
 from dev.api_client import ApiClient, build_visit_body, generate_id
 from dev.server_thread import find_free_port, run_server
-from tests.factories import generate_email
 from tests.utilities import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -67,21 +66,3 @@ def test_date_in_another_format_is_refused_with_the_expected_format(owner, proje
     response = owner.post("/visits", json=build_visit_body(project, **fields))
 
     assert "YYYY-MM-DD" in response.json()["detail"]
-
-
-def test_email_pasted_with_a_line_break_gets_a_code(anonymous):
-    response = anonymous.post("/auth/request-code", json={"email": f"{generate_email()}\r\n"})
-
-    assert response.status_code == 200
-
-
-def test_time_zone_matches_in_any_case(create_owner):
-    assert create_owner(timeZone="asia/kolkata").studio["timeZone"] == "Asia/Kolkata"
-
-
-@pytest.mark.parametrize("suffix", ["/approv", "/visits/3f2a", "/visits?page=", "/media/3f2a"])
-def test_truncated_client_url_gets_a_page(anonymous, link_path, suffix):
-    response = anonymous.get(link_path + suffix)
-
-    assert response.status_code == 404
-    assert "Ask your studio" in response.text

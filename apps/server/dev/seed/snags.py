@@ -64,14 +64,16 @@ PIN_POSITIONS = {
 
 
 def seed_snags(client: ApiClient, projects: dict[str, Json]) -> None:
-    for index, demo in enumerate(CLOSED_SNAGS):
-        snag = log_snag(client, projects["Courtyard House"], demo, shrink_photo(demo.photo_name))
-        after_photo = shrink_photo(demo.photo_name.replace("before", "after"))
+    for index, demo_snag in enumerate(CLOSED_SNAGS):
+        snag = log_snag(
+            client, projects["Courtyard House"], demo_snag, downscale_photo(demo_snag.photo_name)
+        )
+        after_photo = downscale_photo(demo_snag.photo_name.replace("before", "after"))
         closed_at = get_relative_time(index // 4 - 5).isoformat()
         close_snag(client, snag, after_photo, closedAt=closed_at)
-    for project_name, demos in OPEN_SNAGS_BY_PROJECT.items():
-        for demo in demos:
-            log_snag(client, projects[project_name], demo, read_photo(demo.photo_name))
+    for project_name, demo_snags in OPEN_SNAGS_BY_PROJECT.items():
+        for demo_snag in demo_snags:
+            log_snag(client, projects[project_name], demo_snag, read_photo(demo_snag.photo_name))
 
 
 def pin_snags(client: ApiClient) -> None:
@@ -88,23 +90,23 @@ def pin_snags(client: ApiClient) -> None:
             client.patch_json(f"/snags/{snag['id']}", pin=pin)
 
 
-def log_snag(client: ApiClient, project: Json, demo: DemoSnag, photo: bytes) -> Json:
-    contractor_name, contractor_contact = demo.contractor
+def log_snag(client: ApiClient, project: Json, demo_snag: DemoSnag, photo: bytes) -> Json:
+    contractor_name, contractor_contact = demo_snag.contractor
     return create_snag(
         client,
         project,
         photo,
-        description=demo.description,
-        location=demo.location,
+        description=demo_snag.description,
+        location=demo_snag.location,
         contractorName=contractor_name,
         contractorContact=contractor_contact,
-        dueDate=get_relative_date(demo.due_day_offset),
+        dueDate=get_relative_date(demo_snag.due_day_offset),
         loggedAt=get_relative_time(-7).isoformat(),
     )
 
 
 @cache
-def shrink_photo(name: str) -> bytes:
+def downscale_photo(name: str) -> bytes:
     """Return a small copy of a demo photo, because encoding variants dominates the seed's time."""
     output = BytesIO()
     with Image.open(BytesIO(read_photo(name))) as image:

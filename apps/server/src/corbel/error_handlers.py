@@ -76,7 +76,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(ClientDisconnect)
     async def handle_disconnect(request: Request, error: ClientDisconnect) -> Response:
-        detail = "the request body was cut off"
+        detail = "the request body is truncated"
         return build_error_response(request, 408, "request_incomplete", detail)
 
     for error_class in UNAVAILABILITY_ERRORS:

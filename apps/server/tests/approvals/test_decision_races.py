@@ -47,7 +47,7 @@ def requests_by_name(owner, project, drawing, drawing_approval, post_decision):
     }
 
 
-def test_twenty_simultaneous_decisions_have_one_winner(approval, post_decision, reload_approval):
+def test_twenty_simultaneous_decisions_record_exactly_one(approval, post_decision, reload_approval):
     decisions = ["approved", "rejected"] * 10
     requests = [
         partial(post_decision, approval, decision, name=str(index))
@@ -57,11 +57,11 @@ def test_twenty_simultaneous_decisions_have_one_winner(approval, post_decision, 
     status_codes = [response.status_code for response in run_concurrently(*requests)]
 
     assert sorted(status_codes) == [303] + [409] * 19
-    winner_index = status_codes.index(303)
+    recorded_index = status_codes.index(303)
     stored = reload_approval(approval)
     assert (stored["status"], stored["responderName"]) == (
-        decisions[winner_index],
-        str(winner_index),
+        decisions[recorded_index],
+        str(recorded_index),
     )
 
 
@@ -77,7 +77,7 @@ def test_twenty_simultaneous_decisions_have_one_winner(approval, post_decision, 
         ("regenerate_link", "decide", [200, 404], "pending"),
     ],
 )
-def test_race_is_settled_by_the_studio_lock(
+def test_concurrent_writes_apply_in_lock_order(
     requests_by_name,
     run_in_lock_order,
     drawing_approval,

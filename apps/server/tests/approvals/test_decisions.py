@@ -99,19 +99,26 @@ def test_line_break_counts_as_one_character(approval, post_decision):
     assert post_decision(approval, comment="a\r\n" * 1999 + "ab").status_code == 303
 
 
-def test_address_is_stored_only_as_a_keyed_hash(
-    owner, anonymous, approval, post_decision, database, settings
-):
-    address = anonymous.headers["X-Forwarded-For"]
-    expected_hash = compute_keyed_hash(settings, "responder_ip", address)
+@pytest.fixture
+def address_hash(anonymous, settings):
+    return compute_keyed_hash(settings, "responder_ip", anonymous.headers["X-Forwarded-For"])
 
+
+def test_address_is_stored_only_as_a_keyed_hash(
+    anonymous, approval, post_decision, database, address_hash
+):
     post_decision(approval)
 
     query = "SELECT approvals::text FROM approvals WHERE id = %s"
     (row_text,) = database.execute(query, [approval["id"]]).fetchone()
-    assert expected_hash in row_text
-    assert address not in row_text
-    assert expected_hash not in owner.get("/sync").text
+    assert address_hash in row_text
+    assert anonymous.headers["X-Forwarded-For"] not in row_text
+
+
+def test_address_hash_is_not_in_the_change_feed(owner, approval, post_decision, address_hash):
+    post_decision(approval)
+
+    assert address_hash not in owner.get("/sync").text
 
 
 def test_link_cannot_decide_another_projects_request(owner, post_decision):

@@ -144,3 +144,9 @@ def test_token_signed_with_another_key_is_refused(owner):
     token = jwt.encode(claims, jwt.Key.load("another-key-of-at-least-thirty-two-bytes", "HS256"))
 
     assert owner.get("/projects", headers={"Authorization": f"Bearer {token}"}).status_code == 401
+
+
+def test_email_pasted_with_a_line_break_gets_a_code(anonymous):
+    response = anonymous.post("/auth/request-code", json={"email": f"{generate_email()}\r\n"})
+
+    assert response.status_code == 200

@@ -71,3 +71,11 @@ def test_failed_decision_says_how_to_send_it_again(failed_decision_response):
 
 def test_unexpected_error_page_has_the_privacy_headers(failed_decision_response):
     assert failed_decision_response.headers["Referrer-Policy"] == "no-referrer"
+
+
+@pytest.mark.parametrize("suffix", ["/approv", "/visits/3f2a", "/visits?page=", "/media/3f2a"])
+def test_truncated_client_url_gets_a_page(anonymous, link_path, suffix):
+    response = anonymous.get(link_path + suffix)
+
+    assert response.status_code == 404
+    assert "Ask your studio" in response.text

@@ -11,6 +11,12 @@ from tests.factories import build_photo
 
 
 @pytest.fixture
+def image_revision(owner, project):
+    """Unlike a PDF, a small image starts no subprocess."""
+    return issue_drawing(owner, project, build_photo())
+
+
+@pytest.fixture
 def revisions(owner, project):
     drawing = create_drawing(owner, project)
     return [
@@ -34,10 +40,13 @@ def test_acceptance_6_page_shows_only_revision_b_marked_gfc(anonymous, link_path
     assert (">Rev B<" in page, ">GFC<" in page, "Rev A" in page) == (True, True, False)
 
 
-def test_download_is_byte_for_byte_and_named(anonymous, link_path, revisions):
+def test_download_is_byte_for_byte(anonymous, link_path, revisions):
+    assert anonymous.get(f"{link_path}/media/{revisions[1]['mediaId']}").content == REVISION_B
+
+
+def test_download_is_named_after_its_revision(anonymous, link_path, revisions):
     response = anonymous.get(f"{link_path}/media/{revisions[1]['mediaId']}")
 
-    assert response.content == REVISION_B
     assert '"A-101 Ground Floor Plan Rev B GFC.pdf"' in response.headers["Content-Disposition"]
 
 
@@ -55,10 +64,10 @@ def test_superseded_file_is_served_only_to_the_studio(owner, anonymous, link_pat
     assert owner.get(revisions[0]["fileUrl"]).content == REVISION_A
 
 
-def test_another_projects_link_does_not_serve_the_file(owner, anonymous, revisions):
+def test_another_projects_link_does_not_serve_the_file(owner, anonymous, image_revision):
     token = owner.create_project()["shareToken"]
 
-    assert anonymous.get(f"/c/{token}/media/{revisions[1]['mediaId']}").status_code == 404
+    assert anonymous.get(f"/c/{token}/media/{image_revision['mediaId']}").status_code == 404
     assert anonymous.get(f"/c/{token}/drawings.zip").status_code == 404
 
 
@@ -92,6 +101,11 @@ def test_archive_holds_only_current_revisions(anonymous, link_path, revisions):
     response = anonymous.get(f"{link_path}/drawings.zip")
 
     assert read_archive(response) == {"A-101 Ground Floor Plan Rev B GFC.pdf": REVISION_B}
+
+
+def test_archive_is_named_after_the_project(anonymous, link_path, image_revision):
+    response = anonymous.get(f"{link_path}/drawings.zip")
+
     assert '"Courtyard House drawings.zip"' in response.headers["Content-Disposition"]
 
 
@@ -104,7 +118,7 @@ def test_archive_names_are_flat_unique_and_short(owner, project, anonymous, link
     assert names == ["Plan Rev A.jpg", "Plan Rev A (2).jpg", f"{'न' * 46} Rev A.jpg"]
 
 
-def test_disabled_link_serves_no_archive(owner, project, anonymous, link_path, revisions):
+def test_disabled_link_serves_no_archive(owner, project, anonymous, link_path, image_revision):
     owner.patch_json(f"/projects/{project['id']}", shareEnabled=False)
 
     assert anonymous.get(f"{link_path}/drawings.zip").status_code == 404

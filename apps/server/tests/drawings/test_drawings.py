@@ -77,7 +77,7 @@ def test_stale_revision_does_not_replace_a_newer_one(owner, drawing):
     assert list_current_labels(owner) == ["C"]
 
 
-def test_one_of_two_simultaneous_first_revisions_wins(owner, drawing):
+def test_one_of_two_simultaneous_first_revisions_is_accepted(owner, drawing):
     bodies = [upload_revision_file(owner, build_photo(), expectedRevisionId=None) for _ in "AB"]
 
     responses = run_concurrently(

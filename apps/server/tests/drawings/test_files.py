@@ -87,14 +87,23 @@ def test_task_of_a_deleted_drawing_leaves_the_queue(owner, project, database, ru
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
-def test_image_keeps_its_resolution_and_loses_its_gps_tags(owner, project, image_format):
-    exif = Image.Exif()
-    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}
-    content = encode_image(Image.new("RGB", (5000, 300), "white"), image_format, exif=exif)
+def test_image_keeps_its_format_and_resolution(owner, project, image_format):
+    content = encode_image(Image.new("RGB", (5000, 300), "white"), image_format)
 
     image = decode_response_image(owner.get(issue_drawing(owner, project, content)["fileUrl"]))
 
-    assert (image.format, image.size, dict(image.getexif())) == (image_format, (5000, 300), {})
+    assert (image.format, image.size) == (image_format, (5000, 300))
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_image_loses_its_gps_tags(owner, project, image_format):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}
+    content = encode_image(Image.new("RGB", (64, 48), "white"), image_format, exif=exif)
+
+    image = decode_response_image(owner.get(issue_drawing(owner, project, content)["fileUrl"]))
+
+    assert dict(image.getexif()) == {}
 
 
 def test_large_image_keeps_its_resolution(owner, project):

@@ -15,11 +15,14 @@ INVALID_AMOUNTS = [
 ]
 
 
-def test_milestone_has_two_decimals_and_the_currency_of_its_studio(owner, project):
+def test_amounts_have_two_decimals(owner, project):
     milestone = create_milestone(owner, project, billedAmount="1000.5", receivedAmount="-0")
 
-    values = [milestone[name] for name in ("billedAmount", "receivedAmount", "currency")]
-    assert values == ["1000.50", "0.00", "INR"]
+    assert (milestone["billedAmount"], milestone["receivedAmount"]) == ("1000.50", "0.00")
+
+
+def test_milestone_has_the_currency_of_its_studio(owner, project):
+    assert create_milestone(owner, project)["currency"] == "INR"
 
 
 @pytest.mark.parametrize(("amount", "expected_cause"), INVALID_AMOUNTS)

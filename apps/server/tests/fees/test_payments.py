@@ -10,7 +10,7 @@ def milestone(owner, project):
     return create_milestone(owner, project, receivedAmount="100", receivedDate="2026-12-01")
 
 
-def get_received(owner):
+def get_received_amount_and_date(owner):
     [milestone] = owner.list_records("milestone")
     return milestone["receivedAmount"], milestone["receivedDate"]
 
@@ -24,13 +24,13 @@ def test_payment_returns_the_milestone_with_the_exact_sum(owner, milestone):
 def test_earlier_payment_keeps_the_latest_received_date(owner, milestone):
     create_payment(owner, milestone, date="2026-11-01")
 
-    assert get_received(owner) == ("400.00", "2026-12-01")
+    assert get_received_amount_and_date(owner) == ("400.00", "2026-12-01")
 
 
 def test_concurrent_payments_all_count(owner, milestone):
     run_concurrently(*[lambda: create_payment(owner, milestone)] * 5)
 
-    assert get_received(owner) == ("1600.00", "2026-12-08")
+    assert get_received_amount_and_date(owner) == ("1600.00", "2026-12-08")
 
 
 @pytest.mark.parametrize("has_id", [True, False])
@@ -41,7 +41,7 @@ def test_repeated_payment_counts_once(owner, milestone, has_id):
     for _ in range(2):
         owner.post(**request, headers=headers).raise_for_status()
 
-    assert get_received(owner) == ("400.00", "2026-12-08")
+    assert get_received_amount_and_date(owner) == ("400.00", "2026-12-08")
 
 
 @pytest.mark.parametrize(
@@ -60,7 +60,7 @@ def test_editing_a_payment_updates_its_milestone(owner, milestone):
 
     owner.patch_json(f"/payments/{payment_id}", amount="30", date="2026-12-05")
 
-    assert get_received(owner) == ("130.00", "2026-12-05")
+    assert get_received_amount_and_date(owner) == ("130.00", "2026-12-05")
 
 
 def test_deleting_a_payment_twice_subtracts_it_once(owner, milestone):
@@ -69,7 +69,7 @@ def test_deleting_a_payment_twice_subtracts_it_once(owner, milestone):
     for _ in range(2):
         owner.delete(f"/payments/{payment_id}").raise_for_status()
 
-    assert get_received(owner) == ("100.00", "2026-12-01")
+    assert get_received_amount_and_date(owner) == ("100.00", "2026-12-01")
 
 
 def test_edited_received_amount_includes_earlier_payments(owner, milestone):
@@ -78,7 +78,7 @@ def test_edited_received_amount_includes_earlier_payments(owner, milestone):
 
     create_payment(owner, milestone, amount="50")
 
-    assert get_received(owner) == ("300.00", "2026-12-08")
+    assert get_received_amount_and_date(owner) == ("300.00", "2026-12-08")
 
 
 def test_edit_of_the_received_amount_conflicts_with_an_unseen_payment(owner, milestone):

@@ -1,5 +1,7 @@
 from datetime import datetime, timedelta
 
+import pytest
+
 from dev.api_client import generate_id
 from tests.factories import generate_email
 from tests.utilities import get_error, run_concurrently, wait_until
@@ -37,8 +39,12 @@ def test_invitee_sees_the_invitation_whatever_its_case(owner, sign_in):
     ]
 
 
-def test_accepting_grants_access_and_closes_the_invitation(owner, project, teammate):
+def test_accepting_grants_access(project, teammate):
     assert teammate.get("/projects").json() == [project]
+
+
+@pytest.mark.usefixtures("teammate")
+def test_accepting_deletes_the_invitation(owner):
     assert owner.list_records("invitation") == []
 
 

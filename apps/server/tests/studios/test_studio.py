@@ -62,3 +62,7 @@ def test_replaced_logo_is_no_longer_served(owner):
     owner.upload_media("studioLogo", owner.studio["id"], build_photo())
 
     assert owner.get(f"/media/{previous_logo_id}").status_code == 404
+
+
+def test_time_zone_matches_in_any_case(create_owner):
+    assert create_owner(timeZone="asia/kolkata").studio["timeZone"] == "Asia/Kolkata"

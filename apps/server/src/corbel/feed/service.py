@@ -20,14 +20,20 @@ SCHEMAS_BY_TABLE = {model.__tablename__: schema for model, schema in CHANGE_SCHE
 
 
 async def read_change_page(session: AsyncSession, studio: Studio, cursor: str) -> ChangePage:
-    start = parse_cursor(studio, cursor)
-    changes = await read_changes(session, studio, start) if start < studio.latest_sequence else []
-    end = changes[-1].change_sequence if len(changes) == PAGE_SIZE else studio.latest_sequence
+    start_sequence = parse_cursor(studio, cursor)
+    changes = (
+        await read_changes(session, studio, start_sequence)
+        if start_sequence < studio.latest_sequence
+        else []
+    )
+    end_sequence = (
+        changes[-1].change_sequence if len(changes) == PAGE_SIZE else studio.latest_sequence
+    )
     return ChangePage(
         changes=changes,
-        cursor=f"{studio.sync_epoch.hex}.{end}",
-        has_more=end < studio.latest_sequence,
-        is_reset=start == 0,
+        cursor=f"{studio.sync_epoch.hex}.{end_sequence}",
+        has_more=end_sequence < studio.latest_sequence,
+        is_reset=start_sequence == 0,
     )
 
 
@@ -39,11 +45,11 @@ def parse_cursor(studio: Studio, cursor: str) -> int:
     return int(sequence)
 
 
-async def read_changes(session: AsyncSession, studio: Studio, start: int) -> list[Change]:
+async def read_changes(session: AsyncSession, studio: Studio, start_sequence: int) -> list[Change]:
     """Find the page's sequences in the indexes, then load rows from the tables that have any."""
     index_queries = [
         select(literal(model.__tablename__).label("table_name"), model.change_sequence)
-        .where(build_studio_filter(model, studio), model.change_sequence > start)
+        .where(build_studio_filter(model, studio), model.change_sequence > start_sequence)
         .order_by(model.change_sequence)
         .limit(PAGE_SIZE)
         for model in FEED_MODELS
@@ -55,7 +61,9 @@ async def read_changes(session: AsyncSession, studio: Studio, start: int) -> lis
     changes: list[Change] = []
     for model in FEED_MODELS:
         if model.__tablename__ in changed_tables:
-            is_in_page = model.change_sequence.between(start + 1, entries[-1].change_sequence)
+            is_in_page = model.change_sequence.between(
+                start_sequence + 1, entries[-1].change_sequence
+            )
             query = select(model).where(build_studio_filter(model, studio), is_in_page)
             rows = cast(Iterable[SyncedRecord | Tombstone], await session.scalars(query))
             changes.extend(build_change(row) for row in rows)

@@ -41,7 +41,7 @@ class MediaStorage:
             await to_thread.run_sync(remove_directory, directory)
 
     def publish_files(self, staging_directory: Path, media: Media) -> None:
-        """Move flushed files into place with one rename, so that no partial file is served."""
+        """Publish `staging_directory` with one rename, so that no partial file is served."""
         directory = self.get_directory(media)
         directory.parent.mkdir(exist_ok=True)
         # An earlier upload of this id can have published its files and then failed to commit.

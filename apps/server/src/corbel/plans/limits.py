@@ -9,7 +9,7 @@ FREE_ACTIVE_PROJECT_LIMIT = 2
 
 
 async def check_project_limit(write: StudioWrite) -> None:
-    """Refuse one more active project if the plan has no room. The studio lock serialises this."""
+    """Refuse an active project beyond the plan's limit. The studio lock serialises this."""
     if write.studio.plan != Plan.FREE:
         return
     query = select(func.count()).where(
