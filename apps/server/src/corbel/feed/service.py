@@ -21,14 +21,10 @@ SCHEMAS_BY_TABLE = {model.__tablename__: schema for model, schema in CHANGE_SCHE
 
 async def read_change_page(session: AsyncSession, studio: Studio, cursor: str) -> ChangePage:
     start_sequence = parse_cursor(studio, cursor)
-    changes = (
-        await read_changes(session, studio, start_sequence)
-        if start_sequence < studio.latest_sequence
-        else []
-    )
-    end_sequence = (
-        changes[-1].change_sequence if len(changes) == PAGE_SIZE else studio.latest_sequence
-    )
+    has_changes = start_sequence < studio.latest_sequence
+    changes = await read_changes(session, studio, start_sequence) if has_changes else []
+    is_page_full = len(changes) == PAGE_SIZE
+    end_sequence = changes[-1].change_sequence if is_page_full else studio.latest_sequence
     return ChangePage(
         changes=changes,
         cursor=f"{studio.sync_epoch.hex}.{end_sequence}",
