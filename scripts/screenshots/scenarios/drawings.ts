@@ -2,8 +2,8 @@ import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import path from "node:path"
 
-import { REVISION_B_PATH } from "../../../testing/drawings"
-import { getDemoClientUrl } from "../demo-studio"
+import { createRevision, REVISION_B_PATH } from "../../../testing/drawings"
+import { findRecord, getDemoClientUrl, signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
 
 const SHEET_NAMES = [
@@ -43,11 +43,20 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl(/Ground Floor Plan/)
   await driver.captureScreen("drawing")
   await driver.chooseFiles("Upload revision", [REVISION_B_PATH])
+  await driver.fillField("Revision", "")
+  await driver.pressControl("Issue sheet")
+  await driver.captureScreen("review-invalid")
   await driver.fillField("Revision", "C")
   await driver.captureScreen("review-one")
-  await driver.pressControl("Close")
-  await driver.pressControl("Discard")
-  await driver.pressControl("Back")
+  await driver.pressControl("Leave out")
+  await driver.captureScreen("review-empty")
+  await driver.pressButtons("Close", "Drawing options", "Rename drawing")
+  await driver.fillField("Title", "")
+  await driver.pressControl("Save changes")
+  await driver.captureScreen("rename-invalid")
+  await driver.pressButtons("Close", "Discard", "Drawing options", "Delete drawing")
+  await driver.captureScreen("delete-refused")
+  await driver.pressButtons("Close", "Back")
 
   const directory = await mkdtemp(path.join(tmpdir(), "corbel-set-"))
   await chooseSet(driver, directory).finally(() => rm(directory, { recursive: true }))
@@ -69,4 +78,44 @@ export async function runScenario(driver: Driver): Promise<void> {
 
   await driver.page.goto(await getDemoClientUrl())
   await driver.capturePage("client-page")
+
+  const otherPhone = await driver.openDevice()
+  await captureDownloads(otherPhone)
+  await captureChangesElsewhere(otherPhone)
+}
+
+async function captureDownloads(driver: Driver): Promise<void> {
+  await driver.page.route("**/pages/*", (route) => route.fulfill({ status: 502 }))
+  await driver.signIn()
+  await driver.pressControl(/^Courtyard House/)
+  await driver.pressControl("Drawings", "tab")
+  await driver.waitForText("Retry download")
+  await driver.captureScreen("download-failed")
+  // An unanswered request holds the download in progress.
+  await driver.page.route("**/pages/*", () => {})
+  await driver.pressControl("Retry download")
+  await driver.captureScreen("downloading")
+}
+
+async function captureChangesElsewhere(driver: Driver): Promise<void> {
+  await driver.pressControl(/Stair Details/)
+  await driver.setOffline(true)
+  await driver.chooseFiles("Upload revision", [REVISION_B_PATH])
+  await driver.pressControl("Good for construction", "switch")
+  await driver.pressControl("Issue sheet")
+  await driver.captureScreen("drawing-pending")
+  await driver.pressControl("Back")
+  await driver.captureScreen("list-offline")
+
+  const owner = await signInMember()
+  await createRevision(owner, await findRecord(owner, "drawing", "A-401"), { label: "B" })
+  await driver.pressControl(/Stair Details/)
+  await driver.setOffline(false)
+  await driver.waitForText("The client sees their Rev B")
+  await driver.captureScreen("revision-conflict")
+
+  await driver.pressButtons("Back", /Roof Plan/)
+  await owner.sendJson("DELETE", `/drawings/${(await findRecord(owner, "drawing", "A-103")).id}`)
+  await driver.waitForText("This drawing was deleted")
+  await driver.captureScreen("drawing-deleted")
 }

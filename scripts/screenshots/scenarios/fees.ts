@@ -1,4 +1,5 @@
-import { getDemoClientUrl } from "../demo-studio"
+import { postMilestone } from "../../../testing/fees"
+import { findRecord, getDemoClientUrl, signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
 
 const LONG_NAME =
@@ -9,6 +10,7 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl(/^Orchard Pavilion/)
   await driver.pressControl("Fees", "tab")
   await driver.captureScreen("empty")
+  await captureDeletedMilestone(driver)
   await driver.pressControl("Back")
 
   await driver.pressControl(/^Courtyard House/)
@@ -43,4 +45,23 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.setOffline(false)
   await driver.page.goto(`${await getDemoClientUrl()}/fees`)
   await driver.capturePage("client-fees")
+}
+
+async function captureDeletedMilestone(driver: Driver): Promise<void> {
+  const owner = await signInMember()
+  const project = await findRecord(owner, "project", "Orchard Pavilion")
+  const milestone = await postMilestone(owner, project)
+  await driver.pressControl(/^Concept design/)
+  await driver.captureScreen("milestone-without-payments")
+  await driver.pressButtons("Add payment", "Save payment")
+  await driver.captureScreen("payment-form-invalid")
+
+  await driver.pressControl(/^All outstanding/)
+  await owner.sendJson("DELETE", `/milestones/${milestone.id}`)
+  await driver.findControl(/^All outstanding/).waitFor({ state: "hidden" })
+  await driver.pressControl("Save payment")
+  await driver.captureScreen("payment-form-milestone-deleted")
+  await driver.pressButtons("Close", "Discard")
+  await driver.captureScreen("milestone-deleted")
+  await driver.pressControl("Go back")
 }

@@ -39,4 +39,12 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.captureScreen("handover")
   await driver.pressControl("Share handover pack")
   await driver.captureScreen("unsynced")
+
+  await driver.pressButtons("Close", "Done", "Back", "Add project")
+  await driver.fillField("Project name", "Garden Flat")
+  await driver.fillField("Client name", "Banyan Court")
+  await driver.pressButtons("Create project", "Project options", "Fee statement")
+  await driver.captureScreen("project-unsynced")
+  await driver.pressButtons("Close", "Snag list")
+  await driver.captureScreen("snag-lists-empty")
 }
