@@ -101,6 +101,18 @@ test("a request withdrawn by a new revision can be asked again from Activity", a
   ])
 })
 
+test("a request's preview opens the revision that the client was asked about", async () => {
+  const { owner, project, phone, drawing, revision } = await setUpDrawing()
+  await createApproval(owner, project, { revisionId: revision.id })
+  await createRevision(owner, drawing, { label: "B" })
+  await openTab(phone)
+  await pressControl(/Bar counter finish/)
+
+  await pressControl("Open Rev A")
+
+  expect(await screen.findByText("Superseded. Rev B is current.")).toBeOnTheScreen()
+})
+
 test("Send to client shares a message that links to the request", async () => {
   const { project, phone, approval } = await openRequest()
 

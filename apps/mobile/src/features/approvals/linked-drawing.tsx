@@ -8,8 +8,11 @@ import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Icon } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
+import { Touchable } from "@/components/ui/touchable"
+import type { Drawing, Revision } from "@/features/drawings/drawing-rules"
 import { formatRevisionLabel } from "@/features/drawings/revision-labels"
 import { RevisionThumbnail } from "@/features/drawings/revision-thumbnail"
+import { useRevisionFiles } from "@/features/drawings/use-revision-files"
 import { useRecord } from "@/features/workspace/use-records"
 
 import { type Approval, describeAutomaticWithdrawal, formatRevisionTitle } from "./approval-rules"
@@ -17,9 +20,21 @@ import { type Approval, describeAutomaticWithdrawal, formatRevisionTitle } from 
 /** The first page of the revision that the client was asked about, even once it is superseded. */
 export function LinkedDrawingPreview({ approval }: { approval: Approval }): ReactNode {
   const revision = useRecord("drawingRevision", approval.revisionId)
-  return revision?.hasPreview ? (
-    <RevisionThumbnail revision={revision} width={1280} className="w-full" />
-  ) : null
+  const drawing = useRecord("drawing", revision?.drawingId)
+  if (!drawing || !revision?.hasPreview) return null
+  return <PreviewButton drawing={drawing} revision={revision} />
+}
+
+function PreviewButton({ drawing, revision }: { drawing: Drawing; revision: Revision }): ReactNode {
+  const { openRevision } = useRevisionFiles(drawing)
+  return (
+    <Touchable
+      aria-label={`Open ${formatRevisionLabel(revision.label)}`}
+      onPress={() => openRevision(revision)}
+    >
+      <RevisionThumbnail revision={revision} width={1280} className="w-full rounded-xl" />
+    </Touchable>
+  )
 }
 
 export function LinkedDrawingRow({ approval }: { approval: Approval }): ReactNode {

@@ -125,5 +125,6 @@ export function findConfirmation(plan: PlannedRevision[], isGFC: boolean): Confi
 function formatNames(plan: PlannedRevision[]): string {
   const names = plan.slice(0, MAX_LISTED_NAME_COUNT).map(({ values }) => formatDrawingName(values))
   const otherCount = plan.length - names.length
-  return names.join(", ") + (otherCount > 0 ? ` and ${otherCount} more` : "")
+  if (otherCount > 0) names.push(`${otherCount} more`)
+  return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ")
 }

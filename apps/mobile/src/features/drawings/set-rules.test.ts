@@ -105,3 +105,9 @@ test.each([
 ])("issuing %s with isGFC=%s asks %j", (fileName, isGFC, expectedTitle) => {
   expect(findConfirmation(planFiles(fileName), isGFC)?.title).toBe(expectedTitle)
 })
+
+test("a confirmation joins its last sheet with “and”", () => {
+  const { message } = findConfirmation(planFiles("A-101 Rev A.pdf", "A-201 Rev B.pdf"), true)
+
+  expect(message).toContain("A-101 Ground Floor Plan and A-201 Kitchen Elevations")
+})

@@ -8,6 +8,12 @@ export function getMemberName({ displayName, email }: Member): string {
   return displayName || email || "A former member"
 }
 
+export function getMemberInitials(member: Member): string {
+  const [firstWord = "", ...otherWords] = getMemberName(member).split(/\s+/)
+  const initials = [firstWord, ...otherWords.slice(-1)].map((word) => Array.from(word)[0])
+  return initials.join("").toUpperCase()
+}
+
 /** Returns the current members: the owner first, then the others by name. */
 export function listActiveMembers(members: Member[]): Member[] {
   return members
