@@ -5,7 +5,7 @@ import { getToday } from "@/lib/dates"
 const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u
 
 /** Text that the server accepts. `maxLength` counts code points, as the server does. */
-export function buildTextSchema(maxLength: number, base: z.ZodString = z.string()): z.ZodString {
+function buildTextSchema(maxLength: number, base: z.ZodString = z.string()): z.ZodString {
   return base.superRefine((text, context) => {
     const excessCount = Array.from(text).length - maxLength
     if (excessCount > 0) {

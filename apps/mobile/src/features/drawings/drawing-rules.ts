@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import { getWorstSyncState } from "@/features/workspace/sync-states"
 import { compareStrings, foldText, formatCount } from "@/lib/text"
 import { buildLineSchema } from "@/lib/validation"
 import type { LocalRecord, SyncState } from "@/sync/record-view"
@@ -69,10 +70,8 @@ function summarizeDrawing(drawing: Drawing, allRevisions: Revision[]): DrawingSu
       .sort((first, second) => compareStrings(first.uploadedAt, second.uploadedAt)),
     ...allRevisions.filter(({ isConfirmed, syncState }) => !isConfirmed && syncState !== "failed"),
   ]
-  const states = [drawing, ...allRevisions].map(({ syncState }) => syncState)
-  const syncState = (["failed", "pending"] as const).find((state) => states.includes(state))
-  const current = revisions.at(-1)
-  return { id: drawing.id, drawing, revisions, current, syncState: syncState ?? "synced" }
+  const syncState = getWorstSyncState([drawing, ...allRevisions])
+  return { id: drawing.id, drawing, revisions, current: revisions.at(-1), syncState }
 }
 
 /** Returns the latest revision that the server has. Only such a revision has pages and pins. */

@@ -20,7 +20,7 @@ interface NewRevision {
   file: LocalFile
 }
 
-export const drawingCollection: Collection<"drawing"> = {
+const drawingCollection: Collection<"drawing"> = {
   recordType: "drawing",
   getCreatePath: () => "/drawings",
   getRecordPath: (drawing) => `/drawings/${drawing.id}`,

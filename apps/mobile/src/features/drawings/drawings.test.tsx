@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto"
 import fs from "node:fs"
 
 import { screen, waitFor } from "@testing-library/react-native"
+import { createApproval, postDecision } from "@testing/approval-requests"
 import { createDrawing, createRevision, REVISION_B_PATH } from "@testing/drawings"
-import { getClientUrl, PHOTO_PATH, readClientPage } from "@testing/studio-client"
+import { PHOTO_PATH, readClientPage } from "@testing/studio-client"
 import {
   expectServerRecords,
   fillField,
@@ -165,18 +165,7 @@ test("a drawing can be deleted", async () => {
 
 test("a drawing that the client has decided on cannot be deleted", async () => {
   const { owner, project, revision } = await openDrawings()
-  const id = randomUUID()
-  const request = { id, type: "drawing", title: "Plan", description: "", photoIds: [] }
-  await owner.sendJson("POST", "/approvals", {
-    ...request,
-    projectId: project.id,
-    revisionId: revision.id,
-  })
-  await fetch(`${getClientUrl(project)}/approvals/${id}`, {
-    method: "POST",
-    headers: { "Content-Type": "application/x-www-form-urlencoded" },
-    body: "decision=approved",
-  })
+  await postDecision(project, await createApproval(owner, project, { revisionId: revision.id }))
 
   await chooseDrawingOption("Delete drawing")
 

@@ -1,11 +1,7 @@
 import type { ReactNode } from "react"
 
-import { FormBody } from "@/components/form/form-body"
+import { FormScreen } from "@/components/form/form-screen"
 import { FormTextField } from "@/components/form/form-text-field"
-import { LeaveDialog } from "@/components/form/leave-guard"
-import { Screen } from "@/components/layout/screen"
-import { ScreenHeader } from "@/components/layout/screen-header"
-import { Button } from "@/components/ui/button"
 import { DeletedRecordScreen } from "@/features/workspace/deleted-record-screen"
 import { useRecord } from "@/features/workspace/use-records"
 import type { ScreenProps } from "@/lib/routes"
@@ -21,33 +17,26 @@ export function RenameDrawingScreen({ route }: ScreenProps<"RenameDrawing">): Re
 function RenameForm({ drawing }: { drawing: Drawing }): ReactNode {
   const { form, guard, save } = useRenameForm(drawing)
   return (
-    <Screen>
-      <ScreenHeader leading="close" title="Rename drawing" />
-      <FormBody
-        errorMessage={save.errorMessage}
-        footer={<Button label="Save changes" isBusy={save.isPending} onPress={() => save.run()} />}
-      >
-        <FormTextField
-          control={form.control}
-          name="sheetNumber"
-          label="Sheet number"
-          isOptional
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus("title")}
-        />
-        <FormTextField
-          control={form.control}
-          name="title"
-          label="Title"
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={() => save.run()}
-        />
-      </FormBody>
-      <LeaveDialog guard={guard} />
-    </Screen>
+    <FormScreen title="Rename drawing" guard={guard} save={save}>
+      <FormTextField
+        control={form.control}
+        name="sheetNumber"
+        label="Sheet number"
+        isOptional
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("title")}
+      />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => save.run()}
+      />
+    </FormScreen>
   )
 }

@@ -1,3 +1,4 @@
+import { getWorstSyncState } from "@/features/workspace/sync-states"
 import { compareStrings } from "@/lib/text"
 import type { LocalRecord, SyncState } from "@/sync/record-view"
 
@@ -51,7 +52,6 @@ export function summarizeFees(records: Milestone[], payments: Payment[]): FeeSum
 function summarizeMilestone(record: Milestone, payments: Payment[]): MilestoneSummary {
   const paymentSum = sumAmounts(payments.map(({ amount }) => decodeAmount(amount)))
   const dates = [record.baseDate, payments[0]?.date].flatMap((date) => date ?? [])
-  const syncStates = [record, ...payments].map(({ syncState }) => syncState)
   return {
     ...buildTotals(decodeAmount(record.billedAmount), decodeAmount(record.baseAmount) + paymentSum),
     id: record.id,
@@ -59,8 +59,7 @@ function summarizeMilestone(record: Milestone, payments: Payment[]): MilestoneSu
     payments,
     paymentSum,
     receivedDate: dates.sort(compareStrings).at(-1) ?? null,
-    syncState:
-      (["failed", "pending"] as const).find((state) => syncStates.includes(state)) ?? "synced",
+    syncState: getWorstSyncState([record, ...payments]),
   }
 }
 

@@ -3,12 +3,8 @@ import { type Control, useController } from "react-hook-form"
 import { View } from "react-native"
 
 import { DateRow } from "@/components/form/date-row"
-import { FormBody } from "@/components/form/form-body"
+import { FormScreen } from "@/components/form/form-screen"
 import { FormTextField } from "@/components/form/form-text-field"
-import { LeaveDialog } from "@/components/form/leave-guard"
-import { Screen } from "@/components/layout/screen"
-import { ScreenHeader } from "@/components/layout/screen-header"
-import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import type { ScreenProps } from "@/lib/routes"
 import { formatCount } from "@/lib/text"
@@ -22,52 +18,48 @@ export function MilestoneFormScreen({ route }: ScreenProps<"MilestoneForm">): Re
   const { form, guard, save, original, currency } = useMilestoneForm(route.params)
   const { control } = form
   return (
-    <Screen>
-      <ScreenHeader leading="close" title={original ? "Edit milestone" : "New milestone"} />
-      <FormBody
-        errorMessage={save.errorMessage}
-        footer={
-          <Button label="Save milestone" isBusy={save.isPending} onPress={() => save.run()} />
-        }
-      >
-        <FormTextField
+    <FormScreen
+      title={original ? "Edit milestone" : "New milestone"}
+      saveLabel="Save milestone"
+      guard={guard}
+      save={save}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Milestone name"
+        placeholder="For example, Concept design"
+        autoFocus={!original}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("billedAmount")}
+      />
+      <View className="gap-1">
+        <AmountField
           control={control}
-          name="name"
-          label="Milestone name"
-          placeholder="For example, Concept design"
-          autoFocus={!original}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus("billedAmount")}
+          name="billedAmount"
+          label="Amount billed"
+          currency={currency}
         />
-        <View className="gap-1">
-          <AmountField
-            control={control}
-            name="billedAmount"
-            label="Amount billed"
-            currency={currency}
-          />
-          <OptionalDateField control={control} name="billedDate" label="Billed date" />
-        </View>
-        <View className="gap-1">
-          <AmountField
-            control={control}
-            name="receivedAmount"
-            label="Amount received"
-            currency={currency}
-            isOptional
-          />
-          {original && original.payments.length > 0 && (
-            <Text variant="secondary">
-              Includes {formatAmount(original.paymentSum, currency)} from{" "}
-              {formatCount(original.payments.length, "payment")}.
-            </Text>
-          )}
-          <OptionalDateField control={control} name="receivedDate" label="Received date" />
-        </View>
-      </FormBody>
-      <LeaveDialog guard={guard} />
-    </Screen>
+        <OptionalDateField control={control} name="billedDate" label="Billed date" />
+      </View>
+      <View className="gap-1">
+        <AmountField
+          control={control}
+          name="receivedAmount"
+          label="Amount received"
+          currency={currency}
+          isOptional
+        />
+        {original && original.payments.length > 0 && (
+          <Text variant="secondary">
+            Includes {formatAmount(original.paymentSum, currency)} from{" "}
+            {formatCount(original.payments.length, "payment")}.
+          </Text>
+        )}
+        <OptionalDateField control={control} name="receivedDate" label="Received date" />
+      </View>
+    </FormScreen>
   )
 }
 

@@ -4,10 +4,7 @@ import { useController } from "react-hook-form"
 import { View } from "react-native"
 
 import { DateRow } from "@/components/form/date-row"
-import { FormBody } from "@/components/form/form-body"
-import { LeaveDialog } from "@/components/form/leave-guard"
-import { Screen } from "@/components/layout/screen"
-import { ScreenHeader } from "@/components/layout/screen-header"
+import { FormScreen } from "@/components/form/form-screen"
 import { Button } from "@/components/ui/button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { ListRow } from "@/components/ui/list-row"
@@ -23,50 +20,45 @@ export function PaymentFormScreen({ route }: ScreenProps<"PaymentForm">): ReactN
   const date = useController({ control: form.control, name: "date" })
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
   return (
-    <Screen>
-      <ScreenHeader
-        leading="close"
-        title={original ? "Edit payment" : "Add payment"}
-        subtitle={milestone?.record.name}
+    <FormScreen
+      title={original ? "Edit payment" : "Add payment"}
+      subtitle={milestone?.record.name}
+      saveLabel="Save payment"
+      guard={guard}
+      save={save}
+    >
+      <AmountField
+        control={form.control}
+        name="amount"
+        label="Amount"
+        currency={currency}
+        autoFocus={!original}
       />
-      <FormBody
-        errorMessage={save.errorMessage}
-        footer={<Button label="Save payment" isBusy={save.isPending} onPress={() => save.run()} />}
-      >
-        <AmountField
-          control={form.control}
-          name="amount"
-          label="Amount"
-          currency={currency}
-          autoFocus={!original}
+      {!original && milestone && milestone.balance > 0 && (
+        <Button
+          label={`All outstanding · ${formatAmount(milestone.balance, currency)}`}
+          variant="secondary"
+          size="compact"
+          className="self-start"
+          onPress={() => fillAmount(milestone.balance)}
         />
-        {!original && milestone && milestone.balance > 0 && (
-          <Button
-            label={`All outstanding · ${formatAmount(milestone.balance, currency)}`}
-            variant="secondary"
-            size="compact"
-            className="self-start"
-            onPress={() => fillAmount(milestone.balance)}
+      )}
+      <View>
+        <DateRow
+          label="Date"
+          date={date.field.value}
+          error={date.fieldState.error?.message}
+          onChange={date.field.onChange}
+        />
+        {original && (
+          <ListRow
+            title="Delete payment"
+            glyph={Trash}
+            isDestructive
+            onPress={() => setIsConfirmingDelete(true)}
           />
         )}
-        <View>
-          <DateRow
-            label="Date"
-            date={date.field.value}
-            error={date.fieldState.error?.message}
-            onChange={date.field.onChange}
-          />
-          {original && (
-            <ListRow
-              title="Delete payment"
-              glyph={Trash}
-              isDestructive
-              onPress={() => setIsConfirmingDelete(true)}
-            />
-          )}
-        </View>
-      </FormBody>
-      <LeaveDialog guard={guard} />
+      </View>
       {original && isConfirmingDelete && (
         <ConfirmDialog
           title={`Delete the payment of ${formatAmount(decodeAmount(original.amount), currency)}?`}
@@ -76,6 +68,6 @@ export function PaymentFormScreen({ route }: ScreenProps<"PaymentForm">): ReactN
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}
-    </Screen>
+    </FormScreen>
   )
 }

@@ -13,7 +13,7 @@ export interface ProjectSummary extends Project {
 }
 
 /** Returns the projects, most recently visited or created first. */
-export function summarizeProjects(projects: Project[], visits: Visit[]): ProjectSummary[] {
+function summarizeProjects(projects: Project[], visits: Visit[]): ProjectSummary[] {
   const latestVisits = indexLatestVisits(visits)
   const coverVisits = indexLatestVisits(
     visits.filter((visit) => visit.visibleToClient && visit.photoIds.length > 0),

@@ -4,7 +4,7 @@ import type { Workspace } from "@/sync/workspace"
 
 import type { Project, ProjectFormValues } from "./project-rules"
 
-export const projectCollection: Collection<"project"> = {
+const projectCollection: Collection<"project"> = {
   recordType: "project",
   getCreatePath: () => "/projects",
   getRecordPath: (project) => `/projects/${project.id}`,

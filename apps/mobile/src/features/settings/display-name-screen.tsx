@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react"
 import { z } from "zod"
 
+import { FormScreen } from "@/components/form/form-screen"
 import { FormTextField } from "@/components/form/form-text-field"
 import { useModalForm } from "@/components/form/use-modal-form"
 import { Text } from "@/components/ui/text"
@@ -8,8 +9,6 @@ import { saveDisplayName } from "@/features/team/member-writes"
 import { useCurrentMember } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { buildLineSchema } from "@/lib/validation"
-
-import { SettingsFormLayout } from "./settings-form"
 
 const formSchema = z.object({ displayName: buildLineSchema(80) })
 
@@ -21,7 +20,7 @@ export function DisplayNameScreen(): ReactNode {
     if (member) await saveDisplayName(workspace, member, values.displayName)
   })
   return (
-    <SettingsFormLayout title="Your name" guard={guard} save={save}>
+    <FormScreen title="Your name" guard={guard} save={save}>
       <FormTextField
         control={form.control}
         name="displayName"
@@ -34,6 +33,6 @@ export function DisplayNameScreen(): ReactNode {
       <Text variant="secondary">
         Your team sees this on the visits you log. Without it, they see your email.
       </Text>
-    </SettingsFormLayout>
+    </FormScreen>
   )
 }

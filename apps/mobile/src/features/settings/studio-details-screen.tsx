@@ -3,6 +3,7 @@ import { useController } from "react-hook-form"
 import { View } from "react-native"
 
 import type { Records } from "@/api/types"
+import { FormScreen } from "@/components/form/form-screen"
 import { FormTextField } from "@/components/form/form-text-field"
 import { useModalForm } from "@/components/form/use-modal-form"
 import { Text } from "@/components/ui/text"
@@ -14,8 +15,6 @@ import { getStudioDetails, studioDetailsSchema } from "@/features/studio/studio-
 import { updateStudio } from "@/features/studio/studio-writes"
 import { useStudio } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
-
-import { SettingsFormLayout } from "./settings-form"
 
 export function StudioDetailsScreen(): ReactNode {
   // Edits are compared with the studio as it was when the form opened.
@@ -35,7 +34,7 @@ function StudioDetailsForm({ studio }: { studio: Records["studio"] }): ReactNode
   const { field: currency } = useController({ control, name: "currency" })
   const { field: timeZone } = useController({ control, name: "timeZone" })
   return (
-    <SettingsFormLayout title="Studio details" guard={guard} save={save}>
+    <FormScreen title="Studio details" guard={guard} save={save}>
       <FormTextField control={control} name="name" label="Studio name" autoCapitalize="words" />
       <View>
         <LogoRow
@@ -72,6 +71,6 @@ function StudioDetailsForm({ studio }: { studio: Records["studio"] }): ReactNode
         isOptional
       />
       <Text variant="secondary">Your clients see the phone and email on their page.</Text>
-    </SettingsFormLayout>
+    </FormScreen>
   )
 }

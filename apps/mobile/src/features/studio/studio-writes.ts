@@ -6,7 +6,7 @@ import type { Workspace } from "@/sync/workspace"
 
 import type { StudioDetails } from "./studio-rules"
 
-export const studioCollection: Collection<"studio"> = {
+const studioCollection: Collection<"studio"> = {
   recordType: "studio",
   getCreatePath: () => "/studio",
   getRecordPath: () => "/studio",

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react"
 
+import { FormScreen } from "@/components/form/form-screen"
 import { FormTextField } from "@/components/form/form-text-field"
 import { useModalForm } from "@/components/form/use-modal-form"
 import { Text } from "@/components/ui/text"
 import { showToast } from "@/components/ui/toast"
 import { EMAIL_INPUT_PROPS, emailFormSchema } from "@/features/session/credentials"
-import { SettingsFormLayout } from "@/features/settings/settings-form"
 import { useServices } from "@/services/services-context"
 
 import { useTeamActions } from "./use-team"
@@ -18,7 +18,7 @@ export function InviteScreen(): ReactNode {
     showToast("Invitation sent")
   })
   return (
-    <SettingsFormLayout title="Invite" saveLabel="Send invitation" guard={guard} save={save}>
+    <FormScreen title="Invite" saveLabel="Send invitation" guard={guard} save={save}>
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         control={form.control}
@@ -33,6 +33,6 @@ export function InviteScreen(): ReactNode {
         They join by signing in to Corbel with this address within 14 days. Members can see and edit
         every project, including its fees and client link.
       </Text>
-    </SettingsFormLayout>
+    </FormScreen>
   )
 }

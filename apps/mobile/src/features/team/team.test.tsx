@@ -144,18 +144,28 @@ test("a member leaves the studio", async () => {
   expect([...phone.storage.values.keys()]).toEqual([])
 })
 
-test("leaving offline is refused, and warns about unsynced work", async () => {
+test("leaving offline is refused", async () => {
+  const owner = await StudioClient.createOwner()
+  const phone = await openSettings(await owner.createTeammate())
+  await pressControl("Leave studio")
+  phone.network.setOnline(false)
+
+  await pressControl("Leave")
+
+  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen()
+})
+
+test("leaving warns about unsynced work", async () => {
   const owner = await StudioClient.createOwner()
   const phone = await openSettings(await owner.createTeammate())
   phone.network.setOnline(false)
   await pressControl(/Add your name/)
   await fillField("Display name", "Arjun Nair")
   await pressControl("Save changes")
+
   await pressControl("Leave studio")
 
-  await pressControl("Leave anyway")
-
-  await screen.findByText(/This needs a connection/)
+  await screen.findByRole("button", { name: "Leave anyway" })
   expect(screen.getByText(/1 change hasn't synced and will be lost/)).toBeOnTheScreen()
 })
 

@@ -1,22 +1,26 @@
 import type { ReactNode } from "react"
 
-import { FormBody } from "@/components/form/form-body"
-import { LeaveDialog, type LeaveGuard } from "@/components/form/leave-guard"
 import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
 import { Button } from "@/components/ui/button"
 import type { Action } from "@/lib/use-action"
 
+import { FormBody } from "./form-body"
+import { LeaveDialog, type LeaveGuard } from "./leave-guard"
+
 interface Props {
   guard: LeaveGuard
   save: Action
   title: string
+  subtitle?: string
   saveLabel?: string
   children: ReactNode
 }
 
-export function SettingsFormLayout({
+/** The screen of a `useModalForm` form. */
+export function FormScreen({
   title,
+  subtitle,
   saveLabel = "Save changes",
   guard,
   save,
@@ -24,7 +28,7 @@ export function SettingsFormLayout({
 }: Props): ReactNode {
   return (
     <Screen>
-      <ScreenHeader leading="close" title={title} />
+      <ScreenHeader leading="close" title={title} subtitle={subtitle} />
       <FormBody
         errorMessage={save.errorMessage}
         footer={<Button label={saveLabel} isBusy={save.isPending} onPress={() => save.run()} />}
