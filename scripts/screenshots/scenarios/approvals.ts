@@ -75,6 +75,7 @@ async function captureChangesElsewhere(driver: Driver): Promise<void> {
   await owner.sendJson("PATCH", `/projects/${project.id}`, { shareEnabled: false })
   await driver.pressControl(/^Pavilion layout/)
   await driver.waitForText("The client link is off")
+  await driver.findControl("Open Rev A").waitFor()
   await driver.captureScreen("request-link-off")
 
   await createRevision(owner, drawing, { label: "B" })

@@ -2,11 +2,9 @@ import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
   await driver.signIn()
-  await driver.pressControl("Menu")
-  await driver.pressControl("Settings")
-  await driver.pressControl(/^Delete my data/)
-  await driver.captureScreen("delete-studio")
-  await driver.pressControl("Close")
+  await driver.pressButtons("Menu", "Settings", "Delete my data", "Export your projects first")
+  await driver.captureScreen("export-picker")
+  await driver.pressButtons("Close", "Close")
   await driver.pressControl("Menu")
   await driver.pressControl("Projects")
 

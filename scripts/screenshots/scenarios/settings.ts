@@ -48,6 +48,7 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl("Delete my data")
   await driver.captureScreen("delete-studio")
   await driver.pressControl("Close")
+  await captureExpiredSession(driver)
   await driver.pressControl("Sign out")
   await driver.waitForText("Sign out?")
   await driver.pressControl("Sign out")
@@ -75,6 +76,16 @@ async function expireInvitations({ page }: Driver): Promise<void> {
     }
     await route.fulfill({ response, json })
   })
+}
+
+async function captureExpiredSession(driver: Driver): Promise<void> {
+  const otherPhone = await driver.openDevice()
+  await otherPhone.signIn()
+  await otherPhone.waitForText("Courtyard House")
+  await driver.pressButtons(/^Sign out other devices/, "Sign them out")
+  await otherPhone.waitForText("You've been signed out")
+  await otherPhone.captureScreen("session-expired")
+  await otherPhone.page.close()
 }
 
 async function captureInviteErrors(driver: Driver): Promise<void> {

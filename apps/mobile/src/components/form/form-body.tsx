@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { ErrorBanner } from "@/components/ui/banner"
 
+/** The space kept under the caret, for the rest of its field and one line of its error. */
+const CARET_CLEARANCE = 52
+
 interface Props {
   /** The main action, pinned above the keyboard. */
   footer?: ReactNode
@@ -19,7 +22,7 @@ export function FormBody({ footer, errorMessage, children }: Props): ReactNode {
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + 24}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={styles.content}
@@ -29,7 +32,7 @@ export function FormBody({ footer, errorMessage, children }: Props): ReactNode {
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            className="gap-2 bg-background px-4 py-3"
+            className="gap-2 border-t border-border bg-background px-4 py-3"
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             <ErrorBanner message={errorMessage} />

@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { ActivityIndicator } from "react-native"
 
 import { mergeClasses } from "@/lib/class-names"
+import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 import { type ColorToken, useColors } from "@/theme/theme"
 
 import { type Glyph, Icon } from "./icon"
@@ -27,7 +28,9 @@ const getButtonClasses = cva("flex-row items-center justify-center gap-2 rounded
       destructive: "bg-destructive-surface",
     },
     size: { regular: "min-h-[52px] px-5", compact: "min-h-10 px-4" },
+    isNarrow: { true: "" },
   },
+  compoundVariants: [{ size: "compact", isNarrow: true, className: "gap-1.5 px-3" }],
 })
 
 interface Props extends Omit<TouchableProps, "children"> {
@@ -49,6 +52,7 @@ export function Button({
   ...props
 }: Props): ReactNode {
   const colors = useColors()
+  const isNarrow = useIsNarrowScreen()
   const color = disabled ? "muted-foreground" : CONTENT_COLORS[variant]
   const shownVariant = disabled && variant !== "ghost" ? "secondary" : variant
   return (
@@ -57,7 +61,10 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       hitSlop={size === "compact" ? 4 : 0}
-      className={mergeClasses(getButtonClasses({ variant: shownVariant, size }), className)}
+      className={mergeClasses(
+        getButtonClasses({ variant: shownVariant, size, isNarrow }),
+        className,
+      )}
       {...props}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}

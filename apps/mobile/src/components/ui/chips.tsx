@@ -1,8 +1,6 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
-import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
-
 import { Button } from "./button"
 
 export interface Choice<Value extends string> {
@@ -24,7 +22,6 @@ export function Chips<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactNode {
-  const isNarrow = useIsNarrowScreen()
   return (
     <View role="radiogroup" aria-label={label} className="shrink flex-row flex-wrap gap-2">
       {choices.map((choice) => (
@@ -35,7 +32,6 @@ export function Chips<Value extends string>({
           label={choice.label}
           size="compact"
           variant={choice.value === value ? "primary" : "secondary"}
-          className={isNarrow ? "px-3" : undefined}
           onPress={() => onChange(choice.value)}
         />
       ))}

@@ -35,7 +35,7 @@ export function Toast(): ReactNode {
   if (!toast) return null
   return (
     <View className="absolute inset-x-4 items-center" style={{ bottom, pointerEvents: "none" }}>
-      <View role="status" className="rounded-3xl bg-foreground px-5 py-3">
+      <View role="status" className="rounded-3xl border border-background bg-foreground px-5 py-3">
         <Text variant="label" className="text-center text-background">
           {toast.message}
         </Text>

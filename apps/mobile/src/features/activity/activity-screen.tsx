@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigationState } from "@react-navigation/native"
+import { useIsFocused, useNavigation, useNavigationState } from "@react-navigation/native"
 import { type ReactNode, useEffect, useState } from "react"
 
 import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
 import { ScreenList } from "@/components/layout/screen-list"
+import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { DIMENSION_GUIDES, type Illustration } from "@/components/ui/line-drawing"
 import { ApprovalRow } from "@/features/approvals/approval-row"
@@ -22,6 +23,7 @@ const BELL_ILLUSTRATION: Illustration = {
 }
 
 export function ActivityScreen(): ReactNode {
+  const navigation = useNavigation()
   const { entries, readUntil, readIds, setReadUntil } = useActivity()
   const isFocused = useIsFocused()
   const highlightAfter = useValueAtOpening(readUntil)
@@ -47,7 +49,13 @@ export function ActivityScreen(): ReactNode {
               illustration={BELL_ILLUSTRATION}
               title="No decisions yet"
               message="Send a request from a project's Approvals tab, and the client's answer appears here."
-            />
+            >
+              <Button
+                label="Go to Projects"
+                variant="secondary"
+                onPress={() => navigation.navigate("Home", { screen: "Projects" })}
+              />
+            </EmptyState>
           </AfterFirstDownload>
         }
       />

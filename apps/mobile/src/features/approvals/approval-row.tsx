@@ -24,6 +24,7 @@ interface Props {
   approval: Approval
   /** Shown above the title. */
   caption?: string
+  /** Adds a badge beside `caption`. */
   isUnread?: boolean
 }
 
@@ -64,18 +65,18 @@ function CompactRow({ approval, caption, isUnread }: Props): ReactNode {
     <View className="flex-row gap-3">
       <ApprovalThumbnail approval={approval} />
       <View className="flex-1 gap-1">
-        <View className="flex-row items-start gap-2">
-          <View className="flex-1">
-            {caption ? (
-              <Text variant="caption" numberOfLines={1}>
+        <View>
+          {caption ? (
+            <View className="flex-row items-center gap-2">
+              <Text variant="caption" numberOfLines={1} className="flex-1">
                 {caption}
               </Text>
-            ) : null}
-            <Text variant="strong" numberOfLines={maxLineCount}>
-              {approval.title}
-            </Text>
-          </View>
-          {isUnread && <Badge tone="solid" label="New" />}
+              {isUnread && <Badge tone="solid" label="New" />}
+            </View>
+          ) : null}
+          <Text variant="strong" numberOfLines={maxLineCount}>
+            {approval.title}
+          </Text>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <StatusBadge approval={approval} />

@@ -52,7 +52,7 @@ export function RevisionField({ form, projectId }: Props): ReactNode {
           title="Current drawings"
           options={revisionId ? [NO_DRAWING_OPTION, ...options] : options}
           value={revisionId}
-          emptyMessage="No drawings yet. Upload one on the Drawings tab."
+          emptyMessage="Upload a sheet on the Drawings tab first."
           onSelect={selectRevision}
           onClose={() => setIsOpen(false)}
         />

@@ -29,6 +29,11 @@ export function CurrentRevision({ title, revision, files }: Props): ReactNode {
         onPress={() => files.openRevision(revision)}
       >
         <RevisionThumbnail revision={revision} width={1280} className="w-full rounded-xl" />
+        {!revision.isConfirmed && !revision.hasPreview && (
+          <Text variant="secondary" className="absolute inset-x-4 top-1/2 mt-5 text-center">
+            The preview appears after syncing.
+          </Text>
+        )}
       </Touchable>
       <View className="mb-1 gap-1.5">
         <Text variant="title" selectable>

@@ -40,6 +40,14 @@ function DrawingDetails({ summary }: { summary: DrawingSummary }): ReactNode {
   const files = useRevisionFiles(drawing)
   const pick = usePickDrawings({ projectId: drawing.projectId, drawing })
   const { errorMessage } = files.download
+  const uploadButton = (
+    <Button
+      label="Upload revision"
+      glyph={Upload}
+      isBusy={pick.isPending}
+      onPress={() => pick.run()}
+    />
+  )
   return (
     <Screen>
       <ScreenHeader
@@ -60,22 +68,21 @@ function DrawingDetails({ summary }: { summary: DrawingSummary }): ReactNode {
           <DrawingFailure key={failure.operation.id} {...failure} />
         ))}
         {current ? (
-          <CurrentRevision title={drawing.title} revision={current} files={files} />
+          <>
+            <CurrentRevision title={drawing.title} revision={current} files={files} />
+            <EarlierPinsBanner summary={summary} revisionId={current.id} />
+            {uploadButton}
+          </>
         ) : (
           <EmptyState
             illustration={SHEET_ILLUSTRATION}
             title={drawing.title}
             message="This drawing has no file yet, so your client doesn't see it."
-          />
+          >
+            {uploadButton}
+          </EmptyState>
         )}
-        {current && <EarlierPinsBanner summary={summary} revisionId={current.id} />}
         <ErrorBanner message={pick.errorMessage} />
-        <Button
-          label="Upload revision"
-          glyph={Upload}
-          isBusy={pick.isPending}
-          onPress={() => pick.run()}
-        />
         <RevisionHistory revisions={revisions.slice(0, -1).reverse()} files={files} />
       </ScrollView>
       <QuickVisitButton projectId={drawing.projectId} />

@@ -81,7 +81,7 @@ export function DrawingsTab({ projectId }: { projectId: string }): ReactNode {
         <EmptyState
           illustration={SHEET_ILLUSTRATION}
           title="No drawings yet"
-          message="Pick one sheet or a whole set of PDFs and images."
+          message="Pick one sheet or a whole set, as PDFs or images, to show the client."
         >
           <Button label="Upload drawings" {...uploadButtonProps} />
         </EmptyState>

@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/icon-button"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
 import { formatShortDate } from "@/lib/dates"
+import { capitalizeText } from "@/lib/text"
 
 import type { Revision } from "./drawing-rules"
 import { formatRevisionLabel } from "./revision-labels"
@@ -32,7 +33,7 @@ export function RevisionHistory({ revisions, files }: Props): ReactNode {
           <View key={revision.id} className="flex-row items-center border-b border-border">
             <ListRow
               title={revision.isGFC ? `${label} (was GFC)` : label}
-              subtitle={`Issued ${formatShortDate(revision.uploadedAt)} · ${describeSupersession(revision)}`}
+              subtitle={`Issued ${formatShortDate(revision.uploadedAt)}\n${capitalizeText(describeSupersession(revision))}`}
               leading={<RevisionThumbnail revision={revision} className="w-16" />}
               accessibilityHint="Opens this revision"
               className="flex-1 border-b-0"

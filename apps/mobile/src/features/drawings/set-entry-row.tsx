@@ -64,7 +64,7 @@ export const SetEntryRow = memo(function SetEntryRow(props: Props): ReactNode {
           {name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="label">{label}</Text>
+          {label !== "" && <Text variant="label">{label}</Text>}
           <Badge label={status} tone={tone} />
         </View>
       </View>

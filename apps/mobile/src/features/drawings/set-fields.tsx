@@ -29,28 +29,41 @@ export function SetFields({ projectId, review }: Props): ReactNode {
   const [expandedId, setExpandedId] = useState(plan.length === 1 ? plan[0]?.entry.id : undefined)
   const outdatedIds = plan.filter(({ labelWarning }) => labelWarning).map(({ entry }) => entry.id)
   const rejectionHeading = `${formatCount(rejections.length, "file was", "files were")} left out.`
-  return (
-    <>
-      {plan.length === 0 ? (
+  const addButtonProps = {
+    label: "Add files",
+    glyph: Plus,
+    isBusy: pick.isPending,
+    onPress: () => pick.run(),
+  }
+
+  if (plan.length === 0) {
+    return (
+      <>
+        <ErrorBanner message={pick.errorMessage} />
         <EmptyState
           illustration={SHEET_ILLUSTRATION}
           title="No files in this set"
-          message="Add the PDFs or images that you want to issue."
+          message="Add the PDFs or images to issue."
+        >
+          <Button className="px-10" {...addButtonProps} />
+        </EmptyState>
+      </>
+    )
+  }
+  return (
+    <>
+      <View>
+        <Text role="heading" variant="title" className="mb-1">
+          {summarizePlan(plan)}
+        </Text>
+        <SwitchRow
+          title="Good for construction"
+          subtitle={plan.length > 1 ? "Marks every sheet GFC" : "Marks this sheet GFC"}
+          glyph={HardHat}
+          isOn={review.isGFC}
+          onChange={review.setIsGFC}
         />
-      ) : (
-        <View>
-          <Text role="heading" variant="title" className="mb-1">
-            {summarizePlan(plan)}
-          </Text>
-          <SwitchRow
-            title="Good for construction"
-            subtitle={plan.length > 1 ? "Marks every sheet GFC" : "Marks this sheet GFC"}
-            glyph={HardHat}
-            isOn={review.isGFC}
-            onChange={review.setIsGFC}
-          />
-        </View>
-      )}
+      </View>
       {rejections.length > 0 && (
         <ErrorBanner message={[rejectionHeading, ...rejections].join("\n")} />
       )}
@@ -80,13 +93,7 @@ export function SetFields({ projectId, review }: Props): ReactNode {
         ))}
       </View>
       <ErrorBanner message={pick.errorMessage} />
-      <Button
-        label="Add files"
-        glyph={Plus}
-        variant="secondary"
-        isBusy={pick.isPending}
-        onPress={() => pick.run()}
-      />
+      <Button variant="secondary" {...addButtonProps} />
     </>
   )
 }

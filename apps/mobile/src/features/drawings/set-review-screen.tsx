@@ -47,7 +47,7 @@ function SetReviewForm({ project }: { project: LocalRecord<"project"> }): ReactN
         }
       >
         {review.isIssuing ? (
-          <ListSkeleton shape="row" />
+          <ListSkeleton shape="text" />
         ) : (
           <SetFields projectId={project.id} review={review} />
         )}

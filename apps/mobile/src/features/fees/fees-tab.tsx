@@ -53,7 +53,7 @@ export function FeesTab({ projectId }: { projectId: string }): ReactNode {
         ) : null
       }
       ListEmptyComponent={
-        <AfterFirstDownload shape="row">
+        <AfterFirstDownload shape="text">
           <EmptyState
             illustration={STAIR_ILLUSTRATION}
             title="No milestones yet"

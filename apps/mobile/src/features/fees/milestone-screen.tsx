@@ -14,6 +14,7 @@ import { Text } from "@/components/ui/text"
 import { SyncBanner } from "@/features/uploads/sync-banner"
 import { QuickVisitButton } from "@/features/visits/quick-visit-button"
 import { DeletedRecordScreen } from "@/features/workspace/deleted-record-screen"
+import { useRecord } from "@/features/workspace/use-records"
 import { useRefresh } from "@/features/workspace/use-sync-status"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatShortDate } from "@/lib/dates"
@@ -29,6 +30,7 @@ export function MilestoneScreen({ route, navigation }: ScreenProps<"Milestone">)
   const { projectId, milestoneId } = route.params
   const workspace = useWorkspace()
   const refresh = useRefresh()
+  const project = useRecord("project", projectId)
   const { milestones, currency } = useProjectFees(projectId)
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
   const milestone = milestones.find(({ id }) => id === milestoneId)
@@ -37,7 +39,7 @@ export function MilestoneScreen({ route, navigation }: ScreenProps<"Milestone">)
   const { record, payments } = milestone
   return (
     <Screen>
-      <ScreenHeader leading="back" title="Milestone">
+      <ScreenHeader leading="back" title="Milestone" subtitle={project?.name}>
         <IconButton
           glyph={Pencil}
           label="Edit milestone"

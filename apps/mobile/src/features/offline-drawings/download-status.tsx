@@ -47,7 +47,7 @@ export function DownloadStatus({ projectId, drawings }: Props): ReactNode {
   }
   if (!isActive) return null
   if (connection === "offline") {
-    const label = `${progressLabel} available offline. The rest download when you reconnect.`
+    const label = `${progressLabel} available offline. Downloads resume when you reconnect.`
     return <StatusLine glyph={CloudOff} label={label} />
   }
   if (errorMessage !== null) {

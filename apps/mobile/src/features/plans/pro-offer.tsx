@@ -26,7 +26,7 @@ export function ProOffer({ onUpgraded }: Props): ReactNode {
     <PlanCard plan="pro">
       <Banner
         glyph={Info}
-        message={isOwner ? UNAVAILABLE_MESSAGE : "Ask your studio's owner to upgrade to Pro."}
+        message={isOwner ? UNAVAILABLE_MESSAGE : "Ask your studio's owner to upgrade."}
       />
     </PlanCard>
   )

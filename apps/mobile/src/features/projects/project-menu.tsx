@@ -36,7 +36,7 @@ export function ProjectMenu({
     <Sheet title={project.name} onClose={onClose}>
       <ScrollView>
         <ListRow title="Edit project" glyph={Pencil} onPress={() => openScreen("ProjectForm")} />
-        <ListRow title="Client link" glyph={Link} onPress={() => openScreen("ShareLink")} />
+        <ListRow title="Share link" glyph={Link} onPress={() => openScreen("ShareLink")} />
         {project.status === "active" && (
           <ListRow
             title="Hand over"

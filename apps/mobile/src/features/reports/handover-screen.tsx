@@ -36,7 +36,7 @@ export function HandoverScreen({ route, navigation }: ScreenProps<"Handover">): 
           </>
         }
       >
-        <ProjectCover photoId={project.coverPhotoId} className="aspect-[3/2] rounded-xl" />
+        <ProjectCover photoId={project.coverPhotoId} className="aspect-[21/10] rounded-xl" />
         <View className="gap-2">
           <Text role="heading" variant="title">
             Send the handover pack

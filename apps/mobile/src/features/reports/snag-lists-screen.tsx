@@ -1,12 +1,13 @@
+import Plus from "lucide-react-native/icons/plus"
 import Share from "lucide-react-native/icons/share"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 
 import { FormBody } from "@/components/form/form-body"
+import { MessageScreen } from "@/components/layout/message-screen"
 import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
 import { Button } from "@/components/ui/button"
-import { EmptyState } from "@/components/ui/empty-state"
 import { Icon } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { SwitchRow } from "@/components/ui/switch-row"
@@ -29,6 +30,23 @@ export function SnagListsScreen({ route, navigation }: ScreenProps<"SnagLists">)
   const reports = useReportSharing()
   const [includeClosed, setIncludeClosed] = useState(false)
   if (!project) return <DeletedRecordScreen noun="project" />
+  const header = <ScreenHeader leading="close" title="Send snag list" subtitle={project.name} />
+  if (snags.length === 0) {
+    return (
+      <MessageScreen
+        header={header}
+        title="Nothing to send yet"
+        message="Log a snag to start the list."
+      >
+        <Button
+          label="New snag"
+          glyph={Plus}
+          className="px-10"
+          onPress={() => navigation.replace("NewSnag", { projectId })}
+        />
+      </MessageScreen>
+    )
+  }
 
   const listedSnags = includeClosed ? snags : snags.filter(isOpen)
   const recipients = [
@@ -37,36 +55,30 @@ export function SnagListsScreen({ route, navigation }: ScreenProps<"SnagLists">)
   ]
   return (
     <Screen>
-      <ScreenHeader leading="close" title="Send snag list" subtitle={project.name} />
+      {header}
       <FormBody>
-        {snags.length === 0 ? (
-          <EmptyState title="Nothing to send yet" message="Log a snag to start the list.">
-            <Button label="New snag" onPress={() => navigation.replace("NewSnag", { projectId })} />
-          </EmptyState>
-        ) : (
-          <View>
-            <Text className="py-2 text-muted-foreground">
-              A PDF with photos, due dates and pins. Each contractor sees only their own snags.
-            </Text>
-            <SwitchRow
-              title="Include closed snags"
-              isOn={includeClosed}
-              onChange={setIncludeClosed}
+        <View>
+          <Text className="py-2 text-muted-foreground">
+            A PDF with photos, due dates and pins. Each contractor sees only their own snags.
+          </Text>
+          <SwitchRow
+            title="Include closed snags"
+            isOn={includeClosed}
+            onChange={setIncludeClosed}
+          />
+          <Text role="heading" variant="label" className="pt-6 text-muted-foreground">
+            Share the list for
+          </Text>
+          {recipients.map(({ name, snagCount }) => (
+            <ListRow
+              key={name ?? ""}
+              title={name ?? "All contractors"}
+              subtitle={formatCount(snagCount, includeClosed ? "snag" : "open snag")}
+              trailing={<Icon glyph={Share} />}
+              onPress={() => reports.shareReport(buildSnagList(project, name, includeClosed))}
             />
-            <Text role="heading" variant="label" className="pt-6 text-muted-foreground">
-              Share the list for
-            </Text>
-            {recipients.map(({ name, snagCount }) => (
-              <ListRow
-                key={name ?? ""}
-                title={name ?? "All contractors"}
-                subtitle={formatCount(snagCount, includeClosed ? "snag" : "open snag")}
-                trailing={<Icon glyph={Share} />}
-                onPress={() => reports.shareReport(buildSnagList(project, name, includeClosed))}
-              />
-            ))}
-          </View>
-        )}
+          ))}
+        </View>
       </FormBody>
       <ReportSheets reports={reports} />
     </Screen>

@@ -103,7 +103,7 @@ export function ResultRow({ result, terms }: { result: SearchResult; terms: stri
           )}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
-          {[project?.name, ...details].filter(Boolean).join(" · ")}
+          {[project?.name, ...details].filter(Boolean).join("\u00a0· ")}
         </Text>
       </View>
     </Touchable>

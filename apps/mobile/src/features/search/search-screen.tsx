@@ -29,7 +29,7 @@ const MAGNIFIER_ILLUSTRATION: Illustration = {
 const INTRODUCTION = {
   title: "Search your studio",
   message:
-    "Find projects, clients, notes, drawings, approvals and snags, even without signal. Type #15 for that snag.",
+    "Find projects, clients, notes, drawings, approvals and snags, even without signal. For a snag by number, type it as #15.",
 }
 const NO_RESULTS = { title: "Nothing found", message: "Check the spelling, or try fewer words." }
 
@@ -96,7 +96,7 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">): ReactNode {
         onRefresh={useRefresh()}
         ListEmptyComponent={
           // Not stretched to the screen's height, so that the keyboard does not cover it.
-          <View>
+          <View className="pt-3">
             <AfterFirstDownload shape="row">
               <EmptyState
                 illustration={MAGNIFIER_ILLUSTRATION}

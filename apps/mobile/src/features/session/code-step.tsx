@@ -42,8 +42,8 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactNode {
           Check your email
         </Text>
         <Text className="text-muted-foreground">
-          We sent a six-digit code to <Text className="font-medium">{email}</Text>. It works for 10
-          minutes.
+          We sent a six-digit code to <Text className="font-medium">{email}</Text>. It works for
+          10&nbsp;minutes.
         </Text>
       </View>
       <View className="gap-4">

@@ -13,7 +13,7 @@ export const emailSchema = z
   .overwrite((text) => /^[^<>]*<([^<>]+)>\s*$/.exec(text)?.[1] ?? text)
   .trim()
   .toLowerCase()
-  .regex(EMAIL_PATTERN, "Enter an email address like you@studio.com.")
+  .regex(EMAIL_PATTERN, "Enter an email address like name@studio.com.")
 
 export const emailFormSchema = z.object({ email: emailSchema })
 

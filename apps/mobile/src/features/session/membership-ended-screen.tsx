@@ -30,7 +30,7 @@ export function MembershipEndedScreen({ unsyncedTitles }: { unsyncedTitles: stri
         <Banner
           tone="warning"
           glyph={CloudOff}
-          message={["These never synced:", ...unsyncedTitles].join("\n")}
+          message={["This work never synced:", ...unsyncedTitles].join("\n")}
           className="mb-4 self-stretch"
         />
       )}

@@ -7,6 +7,7 @@ import { ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { CorbelMark } from "@/components/ui/corbel-mark"
 import { useAndroidBack } from "@/lib/use-android-back"
+import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 
 import { CodeStep } from "./code-step"
 import { EmailStep } from "./email-step"
@@ -15,6 +16,7 @@ import { usePrivacyPage } from "./use-privacy-page"
 export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): ReactNode {
   const [email, setEmail] = useState(expiredEmail ?? "")
   const [isCodeSent, setIsCodeSent] = useState(false)
+  const isNarrow = useIsNarrowScreen()
   const openPrivacyPage = usePrivacyPage()
   useAndroidBack(() => {
     setIsCodeSent(false)
@@ -23,7 +25,7 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
   return (
     <Screen>
       <FormBody>
-        <View className="gap-8 px-2 pt-14">
+        <View className={isNarrow ? "gap-6 pt-6" : "gap-8 px-2 pt-14"}>
           <CorbelMark />
           {isCodeSent ? (
             <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />

@@ -63,6 +63,7 @@ export function DeleteDataScreen(): ReactNode {
             {isOwner && (
               <TextField
                 label="Type the studio's name to confirm"
+                placeholder={studio.name}
                 value={typedName}
                 onChangeText={setTypedName}
                 autoCorrect={false}
@@ -84,7 +85,7 @@ export function DeleteDataScreen(): ReactNode {
           </Text>
           <Text className="text-muted-foreground">
             {"This can't be undone."}
-            {isOwner && " To leave the studio running, make a teammate its owner first."}
+            {isOwner && " To keep the studio running, make a teammate its owner first."}
           </Text>
         </View>
         {isOwner && <StudioExportBanner />}

@@ -8,12 +8,12 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 
 import { FormBody } from "@/components/form/form-body"
+import { MessageScreen } from "@/components/layout/message-screen"
 import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
 import { ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
-import { EmptyState } from "@/components/ui/empty-state"
 import { ListRow } from "@/components/ui/list-row"
 import { SwitchRow } from "@/components/ui/switch-row"
 import { Text } from "@/components/ui/text"
@@ -28,24 +28,27 @@ import { useShareLink } from "./use-share-link"
 export function ShareLinkScreen({ route, navigation }: ScreenProps<"ShareLink">): ReactNode {
   const project = useProjectSummaries().find(({ id }) => id === route.params.projectId)
   if (!project) return <DeletedRecordScreen noun="project" />
+  const header = <ScreenHeader leading="close" title="Share link" subtitle={project.name} />
+  if (!project.isConfirmed) {
+    return (
+      <MessageScreen
+        header={header}
+        title="The link is on its way"
+        message="This project is saved on your phone. Its link appears here once it has synced."
+      >
+        <Button
+          label="See uploads"
+          variant="secondary"
+          onPress={() => navigation.replace("UploadQueue")}
+        />
+      </MessageScreen>
+    )
+  }
   return (
     <Screen>
-      <ScreenHeader leading="close" title="Share link" subtitle={project.name} />
+      {header}
       <FormBody>
-        {project.isConfirmed ? (
-          <LinkControls project={project} />
-        ) : (
-          <EmptyState
-            title="The link is on its way"
-            message="This project is saved on your phone. Its link appears here once it has synced."
-          >
-            <Button
-              label="See uploads"
-              variant="secondary"
-              onPress={() => navigation.replace("UploadQueue")}
-            />
-          </EmptyState>
-        )}
+        <LinkControls project={project} />
       </FormBody>
     </Screen>
   )

@@ -40,7 +40,7 @@ export function LogoRow({ uri, savedLogo, onChange }: Props): ReactNode {
       <View className="flex-row items-center border-b border-border">
         <ListRow
           title={logo ? "Change logo" : "Add a logo"}
-          subtitle="Optional, from your gallery"
+          subtitle={logo ? "From your gallery" : "Optional, from your gallery"}
           leading={
             <View
               className="items-center justify-center overflow-hidden rounded-xl bg-muted"
@@ -52,7 +52,14 @@ export function LogoRow({ uri, savedLogo, onChange }: Props): ReactNode {
           className="flex-1 border-b-0"
           onPress={() => chooseLogo.run()}
         />
-        {logo ? <IconButton glyph={X} label="Remove logo" onPress={() => onChange(null)} /> : null}
+        {logo ? (
+          <IconButton
+            glyph={X}
+            label="Remove logo"
+            className="-mr-3"
+            onPress={() => onChange(null)}
+          />
+        ) : null}
       </View>
       <FieldError message={chooseLogo.errorMessage} />
     </>

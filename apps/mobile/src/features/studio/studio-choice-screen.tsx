@@ -45,7 +45,7 @@ export function StudioChoiceScreen({ email, api }: Props): ReactNode {
     return (
       <Screen>
         <View className="px-4 pt-10">
-          <ListSkeleton shape="row" />
+          <ListSkeleton shape="text" />
         </View>
       </Screen>
     )

@@ -1,3 +1,4 @@
+import ClockAlert from "lucide-react-native/icons/clock-alert"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import Mail from "lucide-react-native/icons/mail"
 import Send from "lucide-react-native/icons/send"
@@ -11,11 +12,17 @@ import { Icon } from "@/components/ui/icon"
 import { IconButton } from "@/components/ui/icon-button"
 import { ListRow } from "@/components/ui/list-row"
 import { showToast } from "@/components/ui/toast"
+import { mergeClasses } from "@/lib/class-names"
 import { formatRelativeDate } from "@/lib/dates"
 import { useServices } from "@/services/services-context"
 
 import { type Invitation, isExpired } from "./team-rules"
 import { useIsOwner, useTeamActions } from "./use-team"
+
+const APPEARANCES = {
+  open: { glyph: Mail, color: "muted-foreground", frameClass: "border border-border" },
+  expired: { glyph: ClockAlert, color: "warning", frameClass: "bg-warning-surface" },
+} as const
 
 export function InvitationRow({ invitation }: { invitation: Invitation }): ReactNode {
   const { idGenerator } = useServices()
@@ -24,6 +31,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
   const [dialog, setDialog] = useState<"menu" | "invite" | "cancel" | null>(null)
   const { id, email, expiresAt } = invitation
   const hasExpired = isExpired(invitation)
+  const { frameClass, ...iconProps } = APPEARANCES[hasExpired ? "expired" : "open"]
   const closeDialog = (): void => setDialog(null)
   return (
     <>
@@ -31,14 +39,20 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
         title={email}
         subtitle={`${hasExpired ? "Expired" : "Expires"} ${formatRelativeDate(expiresAt)}`}
         leading={
-          <View className="h-11 w-11 items-center justify-center rounded-full border border-border">
-            <Icon glyph={Mail} size={18} color="muted-foreground" />
+          <View
+            className={mergeClasses(
+              "h-11 w-11 items-center justify-center rounded-full",
+              frameClass,
+            )}
+          >
+            <Icon size={18} {...iconProps} />
           </View>
         }
         trailing={
           isOwner && (
             <IconButton
               glyph={Ellipsis}
+              className="-my-0.5 -mr-3"
               label={`Options for the invitation to ${email}`}
               onPress={() => setDialog("menu")}
             />

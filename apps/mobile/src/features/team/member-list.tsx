@@ -20,6 +20,7 @@ export function MemberList(): ReactNode {
     return (
       <IconButton
         glyph={Ellipsis}
+        className="-my-0.5 -mr-3"
         label={`Options for ${getMemberName(member)}`}
         onPress={() => setDialog({ step: "menu", member })}
       />

@@ -11,7 +11,7 @@ export function DeletedRecordScreen({ noun }: { noun: string }): ReactNode {
   if (!useIsFocused()) return null
   return (
     <MessageScreen title={`This ${noun} was deleted`} message="Someone in your studio removed it.">
-      <Button label="Go back" onPress={() => navigation.goBack()} />
+      <Button label="Go back" className="px-10" onPress={() => navigation.goBack()} />
     </MessageScreen>
   )
 }

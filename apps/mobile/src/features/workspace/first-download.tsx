@@ -2,13 +2,13 @@ import type { ReactNode } from "react"
 
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
-import { ListSkeleton } from "@/components/ui/skeleton"
+import { ListSkeleton, type SkeletonShape } from "@/components/ui/skeleton"
 import { useAction } from "@/lib/use-action"
 
 import { useRefresh, useSyncStatus } from "./use-sync-status"
 
 interface Props {
-  shape: "card" | "row"
+  shape: SkeletonShape
   children: ReactNode
 }
 
