@@ -54,7 +54,7 @@ async function captureFirstProject(driver: Driver): Promise<void> {
   await driver.captureScreen("projects-empty")
   await driver.pressButtons("Menu", "Activity")
   await driver.captureScreen("activity-empty")
-  await driver.pressButtons("Menu", "Projects")
+  await driver.pressControl("Go to Projects")
 
   await driver.pressControl("Quick visit")
   await driver.captureScreen("quick-visit-without-project")
