@@ -154,12 +154,17 @@ section > h2 {
     aspect-ratio: 5 / 2;
   }
 }
+/* Scrolls from edge to edge. The padding also leaves room for the focus ring. */
 .section-links {
   display: flex;
-  flex-wrap: wrap;
   gap: 8px;
+  margin: -6px -20px;
+  padding: 6px 20px;
+  overflow-x: auto;
+  scrollbar-width: none;
 }
 .section-links a {
+  flex: none;
   padding: 12px 14px;
   border-radius: 22px;
   background: var(--muted);
