@@ -1,4 +1,4 @@
-from dev.seed.drawings import create_drawing, create_revision
+from dev.drawing_requests import create_drawing, create_revision
 from tests.factories import build_photo
 
 

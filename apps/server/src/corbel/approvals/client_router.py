@@ -10,10 +10,10 @@ from corbel.approvals.decision_form import DecisionForm, validate_form
 from corbel.approvals.decisions import record_decision
 from corbel.approvals.models import ApprovalStatus
 from corbel.client_page.links import ActiveLink, ClientLink, ContentUnavailableError, lock_link
+from corbel.client_page.pagination import PageNumber
 from corbel.client_page.rendering import render_page
 from corbel.context import AppContext, ClientAddress, Context, Snapshot, Transaction
 from corbel.hashing import compute_keyed_hash
-from corbel.visits.client_router import PageNumber
 
 router = APIRouter(
     prefix="/c/{token}/approvals", tags=["client page"], default_response_class=HTMLResponse

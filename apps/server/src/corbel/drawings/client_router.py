@@ -2,12 +2,12 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse, StreamingResponse
 
 from corbel.client_page.links import ActiveLink, ContentUnavailableError
+from corbel.client_page.pagination import PageNumber
 from corbel.client_page.rendering import render_page
 from corbel.context import Context, Snapshot
 from corbel.drawings.client_view import list_current_drawings, load_drawing_page
 from corbel.media.archives import ArchiveEntry, build_archive_response
 from corbel.media.file_names import build_file_name
-from corbel.visits.client_router import PageNumber
 
 router = APIRouter(prefix="/c/{token}", include_in_schema=False)
 

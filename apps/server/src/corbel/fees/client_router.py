@@ -2,10 +2,10 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from corbel.client_page.links import ActiveLink, ContentUnavailableError
+from corbel.client_page.pagination import PageNumber
 from corbel.client_page.rendering import render_page
 from corbel.context import Snapshot
 from corbel.fees.client_view import load_fees_section
-from corbel.visits.client_router import PageNumber
 
 router = APIRouter(prefix="/c/{token}/fees", include_in_schema=False)
 

@@ -4,12 +4,11 @@ from uuid import UUID
 
 from pydantic import MISSING, AfterValidator, Field, StringConstraints
 
+from corbel.media.pdfs import MAX_PAGE_COUNT
 from corbel.media.schemas import PhotoChanges
 from corbel.schemas import CalendarDate, Instant, LongText, Name, RequestModel, ShortText
 from corbel.snags.models import MAX_SNAG_PHOTO_COUNT, SnagStatus
 from corbel.sync.schemas import RecordChange, RecordRead
-
-MAX_PIN_PAGE_NUMBER = 500
 
 Description = Annotated[LongText, StringConstraints(strip_whitespace=True, min_length=1)]
 # Blank text is stored as null, so that `previous` has one form of "no value" to match.
@@ -22,7 +21,7 @@ class SnagPin(RequestModel):
     """A point on a drawing. `x` and `y` are fractions of the page, from its top left corner."""
 
     revision_id: UUID
-    page_number: Annotated[int, Field(ge=1, le=MAX_PIN_PAGE_NUMBER)]
+    page_number: Annotated[int, Field(ge=1, le=MAX_PAGE_COUNT)]
     x: PageFraction
     y: PageFraction
 

@@ -1,17 +1,15 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from corbel.client_page.links import ActiveLink, ContentUnavailableError
+from corbel.client_page.pagination import PageNumber
 from corbel.client_page.rendering import render_page
 from corbel.context import Snapshot
 from corbel.visits.client_view import load_timeline, select_visible_visits
 
 router = APIRouter(prefix="/c/{token}/visits", include_in_schema=False)
-
-PageNumber = Annotated[int, Query(ge=1, le=100_000)]
 
 
 @router.get("")
