@@ -5,6 +5,7 @@ import type { Services } from "@/services/services"
 import { browserCamera } from "./camera"
 import { browserDatePicker } from "./date-picker"
 import { createBrowserFileStore } from "./file-store"
+import { createBrowserViewCapture } from "./view-capture"
 
 const TOKEN_KEY = "corbel-dev-token"
 
@@ -52,5 +53,6 @@ export async function createBrowserStandIns(): Promise<Partial<Services>> {
       writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
       removeToken: async () => localStorage.removeItem(TOKEN_KEY),
     },
+    viewCapture: createBrowserViewCapture(),
   }
 }
