@@ -24,3 +24,13 @@ test("a new drawing and its first revision count as one sheet", () => {
 
   expect(summarizeSync(operations, false).message).toBe("Uploading 1 sheet. Keep Corbel open.")
 })
+
+test.each([
+  ["a hide of a deleted visit has no", { visibleToClient: false }, "Tap to see why."],
+  ["a move to a deleted project keeps its", { projectId: "project-2" }, "Notice."],
+])("%s client notice", (_name, fields, expectedEnd) => {
+  const failure = { code: "record_deleted" }
+  const operation = { kind: "update", status: "failed", fields, failure, clientNotice: "Notice." }
+
+  expect(summarizeSync([operation], false).message).toBe(`1 change didn't sync. ${expectedEnd}`)
+})

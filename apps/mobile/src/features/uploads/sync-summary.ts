@@ -2,6 +2,8 @@ import type { RecordType } from "@/api/types"
 import { formatCount } from "@/lib/text"
 import type { Operation } from "@/sync/operation"
 
+import { getClientNotice } from "./client-notices"
+
 const NEW_RECORD_NOUNS: Partial<Record<RecordType, string>> = {
   project: "project",
   visit: "visit",
@@ -57,7 +59,7 @@ function countChanges(operations: Operation[]): { count: number; noun: string } 
 }
 
 function summarizeClientNotices(operations: Operation[]): string | undefined {
-  const notices = operations.flatMap(({ clientNotice }) => clientNotice ?? [])
+  const notices = operations.flatMap((operation) => getClientNotice(operation) ?? [])
   if (notices.length <= 1) return notices[0]
   return `The client still sees ${notices.length} things you hid, moved, withdrew or removed until this syncs.`
 }

@@ -1,5 +1,6 @@
 import Camera from "lucide-react-native/icons/camera"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
+import CircleCheck from "lucide-react-native/icons/circle-check"
 import Clock from "lucide-react-native/icons/clock"
 import Eye from "lucide-react-native/icons/eye"
 import FileText from "lucide-react-native/icons/file-text"
@@ -21,6 +22,7 @@ import { MediaImage } from "@/features/photos/media-image"
 import { useRecords } from "@/features/workspace/use-records"
 import type { Operation } from "@/sync/operation"
 
+import { describeAppliedRetraction, getClientNotice } from "./client-notices"
 import { DiscardButton } from "./discard-button"
 import { FailureResolver } from "./failure-resolver"
 import { UploadProgress } from "./upload-progress"
@@ -37,12 +39,15 @@ const GLYPHS: Partial<Record<RecordType, Glyph>> = {
 }
 
 export function UploadRow({ operation }: { operation: Operation }): ReactNode {
-  const { title, changeLabel, clientNotice, failure, referenceIds } = operation
+  const { title, changeLabel, failure, referenceIds } = operation
   const projects = useRecords("project")
   const [project] = referenceIds.flatMap((id) =>
     projects.filter((candidate) => candidate.id === id),
   )
-  const photo = operation.files.find(({ displayName }) => !displayName)
+  const photos = operation.files.filter(({ displayName }) => !displayName)
+  const photo = photos.find(({ mediaId }) => mediaId === failure?.mediaId) ?? photos[0]
+  const clientNotice = getClientNotice(operation)
+  const appliedRetraction = describeAppliedRetraction(operation)
   return (
     <View className="gap-3 border-b border-border py-4">
       <View className="flex-row items-center gap-3">
@@ -56,9 +61,12 @@ export function UploadRow({ operation }: { operation: Operation }): ReactNode {
           </View>
         )}
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pb-0.5">
-            <Text variant="strong" numberOfLines={2} className="shrink">
-              {title}
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text variant="secondary" numberOfLines={2} className="shrink">
+              {project ? `${changeLabel} · ${project.name}` : changeLabel}
             </Text>
             {failure ? (
               <Badge tone="destructive" glyph={CircleAlert} label="Failed" />
@@ -66,12 +74,12 @@ export function UploadRow({ operation }: { operation: Operation }): ReactNode {
               <Badge tone="warning" glyph={Clock} label="Pending" />
             )}
           </View>
-          <Text variant="secondary" numberOfLines={2}>
-            {project ? `${changeLabel} · ${project.name}` : changeLabel}
-          </Text>
         </View>
       </View>
-      {clientNotice !== undefined && <Banner tone="warning" glyph={Eye} message={clientNotice} />}
+      {clientNotice !== null && <Banner tone="warning" glyph={Eye} message={clientNotice} />}
+      {appliedRetraction !== null && (
+        <Banner tone="success" glyph={CircleCheck} message={appliedRetraction} />
+      )}
       {failure ? (
         <FailureResolver operation={operation} failure={failure} />
       ) : (

@@ -79,9 +79,11 @@ function describeChanges(
   const retractedIds = removePhotoIds.filter((photoId) =>
     files.every(({ replacedPhotoId }) => replacedPhotoId !== photoId),
   )
+  if (retractedIds.length === 0)
+    return { clientNotice: buildClientNotice("the photos without your marks") }
   return {
     clientNotice: buildClientNotice("the photos you removed"),
-    retractionBody: retractedIds.length > 0 ? { removePhotoIds: retractedIds } : undefined,
+    retractionBody: { removePhotoIds: retractedIds },
   }
 }
 
