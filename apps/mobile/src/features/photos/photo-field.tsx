@@ -18,11 +18,9 @@ import type { PhotoFieldState } from "./use-photo-field"
 interface Props {
   field: PhotoFieldState
   label?: string
-  /** The form's own error about the photos. */
-  error?: string | null
 }
 
-export function PhotoField({ field, label = "Photos", error }: Props): ReactNode {
+export function PhotoField({ field, label = "Photos" }: Props): ReactNode {
   const navigation = useNavigation()
   const colors = useColors()
   const { photoIds } = field
@@ -37,7 +35,7 @@ export function PhotoField({ field, label = "Photos", error }: Props): ReactNode
       {field.isCameraDenied && (
         <CameraDeniedBanner onOpenGallery={() => field.addPhotos("gallery")} />
       )}
-      <FieldError message={field.errorMessage ?? error} />
+      <FieldError message={field.errorMessage} />
       <PhotoGrid>
         <SourceTile label="Camera" glyph={Camera} onPress={() => field.addPhotos("camera")} />
         <SourceTile label="Gallery" glyph={Images} onPress={() => field.addPhotos("gallery")} />

@@ -2,9 +2,9 @@ import { StatusBar } from "expo-status-bar"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { type ReactNode, useRef, useState } from "react"
-import { Platform, View } from "react-native"
+import { type LayoutRectangle, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit"
+import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit"
 
 import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
@@ -12,19 +12,26 @@ import { IconButton } from "@/components/ui/icon-button"
 import type { ScreenProps } from "@/lib/routes"
 import { Theme } from "@/theme/theme"
 
-import { MediaImage } from "./media-image"
-
-interface Size {
-  width: number
-  height: number
-}
+import { FittedPhoto } from "./fitted-photo"
+import { type PhotoStatus, PhotoStatusOverlay } from "./photo-status-overlay"
 
 export function PhotoViewerScreen({ route }: ScreenProps<"PhotoViewer">): ReactNode {
   const { photoIds, title } = route.params
   const insets = useSafeAreaInsets()
   const gallery = useRef<GalleryRefType>(null)
   const [index, setIndex] = useState(route.params.index)
-  const [viewport, setViewport] = useState<Size | null>(null)
+  const [viewport, setViewport] = useState<LayoutRectangle | null>(null)
+  const [statusesById, setStatusesById] = useState<Record<string, PhotoStatus>>({})
+  const [reloadCount, setReloadCount] = useState(0)
+
+  function setStatus(photoId: string, status: PhotoStatus): void {
+    setStatusesById((statuses) => ({ ...statuses, [photoId]: status }))
+  }
+
+  function reloadGallery(): void {
+    setStatusesById({})
+    setReloadCount(reloadCount + 1)
+  }
 
   function showPhoto(nextIndex: number): void {
     setIndex(nextIndex)
@@ -47,17 +54,24 @@ export function PhotoViewerScreen({ route }: ScreenProps<"PhotoViewer">): ReactN
         >
           {viewport && (
             <Gallery
+              key={reloadCount}
               ref={gallery}
               data={photoIds}
-              initialIndex={route.params.index}
+              initialIndex={index}
               keyExtractor={(photoId) => photoId}
-              renderItem={(photoId) => <FittedPhoto photoId={photoId} viewport={viewport} />}
+              renderItem={(photoId) => (
+                <FittedPhoto photoId={photoId} viewport={viewport} onStatusChange={setStatus} />
+              )}
               windowSize={3}
               gap={16}
               tapOnEdgeToItem={false}
               onIndexChange={setIndex}
             />
           )}
+          <PhotoStatusOverlay
+            status={statusesById[photoIds[index] ?? ""] ?? "loading"}
+            onRetry={reloadGallery}
+          />
         </View>
         <View
           className="min-h-12 flex-row justify-between px-1"
@@ -82,27 +96,5 @@ export function PhotoViewerScreen({ route }: ScreenProps<"PhotoViewer">): ReactN
         </View>
       </Screen>
     </Theme>
-  )
-}
-
-/** Takes the photo's own shape, so that panning stops at its edges. */
-function FittedPhoto({ photoId, viewport }: { photoId: string; viewport: Size }): ReactNode {
-  const [aspectRatio, setAspectRatio] = useState<number | null>(null)
-  const viewportRatio = viewport.width / viewport.height
-  const size = fitContainer(aspectRatio ?? viewportRatio, viewport)
-  return (
-    <View collapsable={false} style={{ ...size, opacity: aspectRatio === null ? 0 : 1 }}>
-      <MediaImage
-        mediaId={photoId}
-        label="Photo"
-        // Android crashes on drawing a bitmap over 100 MB, such as a scanned sheet. With "fill" it
-        // downscales only to that limit, whereas iOS would downscale to the unzoomed view.
-        contentFit="fill"
-        allowDownscaling={Platform.OS === "android"}
-        className="flex-1 bg-background"
-        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        onUnavailable={() => setAspectRatio(viewportRatio)}
-      />
-    </View>
   )
 }

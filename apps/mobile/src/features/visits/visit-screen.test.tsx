@@ -26,6 +26,16 @@ async function openVisit() {
   return { ...studio, otherProject, visit }
 }
 
+/** Returns the viewer's images. */
+async function openViewer() {
+  await openVisit()
+  await pressControl("Photo 1 of 2")
+  fireEvent(await screen.findByTestId("photo-viewport"), "layout", {
+    nativeEvent: { layout: { width: 400, height: 600 } },
+  })
+  return screen.findAllByLabelText("Photo")
+}
+
 async function hideVisit() {
   await pressControl("Show to client", "switch")
 }
@@ -126,14 +136,19 @@ test("a photo opens in the viewer", async () => {
   expect(await screen.findByRole("heading", { name: "2 of 2" })).toBeOnTheScreen()
 })
 
+test("the viewer offers to retry a photo that did not load", async () => {
+  await openViewer()
+  for (let sourceIndex = 0; sourceIndex < 4; sourceIndex += 1)
+    fireEvent(screen.getAllByLabelText("Photo")[0], "error", { nativeEvent: {} })
+  await screen.findByText("This photo didn't load.")
+
+  await pressControl("Try again")
+
+  expect(screen.getAllByLabelText("Photo")).toHaveLength(2)
+})
+
 test("the viewer downscales a photo only to Android's bitmap limit", async () => {
-  await openVisit()
-  await pressControl("Photo 1 of 2")
+  const [{ props }] = await openViewer()
 
-  fireEvent(await screen.findByTestId("photo-viewport"), "layout", {
-    nativeEvent: { layout: { width: 400, height: 600 } },
-  })
-
-  const [{ props }] = await screen.findAllByLabelText("Photo")
   expect(props).toMatchObject({ contentFit: "fill", allowDownscaling: Platform.OS === "android" })
 })
