@@ -20,7 +20,7 @@ test("the most recently logged visit decides", () => {
   expect(chooseProjectId([buildVisit("b", 3), buildVisit("a", 1)])).toBe("a")
 })
 
-test("a visit older than seven days gives way to the project opened last", () => {
+test("without a visit in seven days, the project opened last is chosen", () => {
   expect(chooseProjectId([buildVisit("a", 7.01)])).toBe("opened")
 })
 

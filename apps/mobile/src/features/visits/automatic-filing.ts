@@ -52,5 +52,6 @@ export function chooseFiling({
 function formatAge(instant: string): string {
   const dayCount = countDaysSince(instant)
   if (dayCount <= 0) return "today"
-  return dayCount === 1 ? "yesterday" : `${dayCount} days ago`
+  // Non-breaking spaces keep the age on one line.
+  return dayCount === 1 ? "yesterday" : `${dayCount}\u00A0days\u00A0ago`
 }

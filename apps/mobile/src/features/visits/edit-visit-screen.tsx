@@ -13,12 +13,11 @@ import { useDraftForm } from "@/features/workspace/use-draft-form"
 import { useRecord } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import type { ScreenProps } from "@/lib/routes"
-import { useAction } from "@/lib/use-action"
 import { useServices } from "@/services/services-context"
 
+import { useVisitSave } from "./use-visit-save"
 import { VisitFields } from "./visit-fields"
 import {
-  checkVisitContent,
   MAX_VISIT_PHOTO_COUNT,
   type Visit,
   visitFormSchema,
@@ -55,7 +54,6 @@ function EditVisitForm({ visit }: { visit: Visit }): ReactNode {
   const guard = useLeaveGuard(hasContent || photos.isAdding)
 
   async function saveAndLeave(values: VisitFormValues): Promise<void> {
-    checkVisitContent(values.note, photos.photoIds.length)
     await updateVisit(
       workspace,
       { ...visit, ...originalValues },
@@ -66,7 +64,7 @@ function EditVisitForm({ visit }: { visit: Visit }): ReactNode {
     guard.allowLeaving()
     navigation.goBack()
   }
-  const save = useAction(() => form.handleSubmit(saveAndLeave)())
+  const save = useVisitSave(form, photos.photoIds.length, saveAndLeave)
 
   return (
     <Screen>

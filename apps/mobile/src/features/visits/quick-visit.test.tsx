@@ -205,6 +205,16 @@ test.each([
   expect(screen.getByLabelText("Note")).toHaveProp("value", note)
 })
 
+test("the error of an empty visit clears once it has a note", async () => {
+  await openQuickVisit()
+  await pressControl("Save to Courtyard House")
+  await screen.findByText("Add a photo or a note first.")
+
+  await fillField("Note", "Counter set out")
+
+  expect(screen.queryAllByText("Add a photo or a note first.").length).toBe(0)
+})
+
 test("a note of 4,000 emoji is accepted", async () => {
   const { owner } = await openQuickVisit()
   await fillField("Note", "🧱".repeat(4000))

@@ -10,12 +10,12 @@ import { type ProjectSummary, useProjectSummaries } from "@/features/projects/pr
 import { useDraftForm } from "@/features/workspace/use-draft-form"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { getToday } from "@/lib/dates"
-import { type Action, useAction } from "@/lib/use-action"
+import type { Action } from "@/lib/use-action"
 import { useServices } from "@/services/services-context"
 
 import type { Filing } from "./automatic-filing"
+import { useVisitSave } from "./use-visit-save"
 import {
-  checkVisitContent,
   hasVisitContent,
   MAX_VISIT_PHOTO_COUNT,
   QUICK_VISIT_DRAFT,
@@ -79,9 +79,7 @@ export function useQuickVisit(filing: Filing): QuickVisit {
   )
 
   async function saveAndLeave(values: VisitFormValues): Promise<void> {
-    const draft = drafts.getDraft(QUICK_VISIT_DRAFT)
-    checkVisitContent(values.note, draft.files.length)
-    await createVisit(workspace, values, draft)
+    await createVisit(workspace, values, drafts.getDraft(QUICK_VISIT_DRAFT))
     haptics.confirmSave()
     guard.allowLeaving()
     navigation.dispatch(buildShowProjectAction(values.projectId))
@@ -94,7 +92,7 @@ export function useQuickVisit(filing: Filing): QuickVisit {
     isRestored,
     hasUnsavedSnag: snagProjectId !== undefined,
     guard,
-    save: useAction(() => form.handleSubmit(saveAndLeave)()),
+    save: useVisitSave(form, photos.photoIds.length, saveAndLeave),
     discardDraft: () => drafts.removeDraft(QUICK_VISIT_DRAFT),
   }
 }

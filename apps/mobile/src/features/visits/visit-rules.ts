@@ -1,6 +1,5 @@
 import { z } from "zod"
 
-import { UserFacingError } from "@/lib/errors"
 import { compareStrings } from "@/lib/text"
 import { elapsedDateSchema, longTextSchema } from "@/lib/validation"
 import type { Draft } from "@/sync/drafts"
@@ -20,11 +19,6 @@ export const visitFormSchema = z.object({
 })
 
 export type VisitFormValues = z.infer<typeof visitFormSchema>
-
-export function checkVisitContent(note: string, photoCount: number): void {
-  if (photoCount === 0 && note.trim() === "")
-    throw new UserFacingError("Add a photo or a note first.")
-}
 
 export function hasVisitContent(draft: Draft | undefined): boolean {
   return draft !== undefined && (draft.files.length > 0 || Boolean(draft.values.note))
