@@ -85,7 +85,7 @@ export function CameraScreen({ route: { params }, navigation }: ScreenProps<"Cam
               glyph={Smartphone}
               size="compact"
               variant="secondary"
-              className="absolute bottom-4 self-center bg-black/70"
+              className="absolute bottom-4 self-center border border-border bg-black/70"
               disabled={isCapturing}
               isBusy={picker.isPending}
               onPress={() => picker.run("camera")}

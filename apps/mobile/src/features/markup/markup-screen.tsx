@@ -14,6 +14,7 @@ import { IconButton } from "@/components/ui/icon-button"
 import { MediaImage } from "@/features/photos/media-image"
 import { useDraft } from "@/features/workspace/use-draft-form"
 import type { ScreenProps } from "@/lib/routes"
+import palette from "@/theme/palette.json"
 import { Theme } from "@/theme/theme"
 
 import { MarkLayer } from "./mark-layer"
@@ -73,7 +74,9 @@ export function MarkupScreen(props: ScreenProps<"Markup">): ReactNode {
             <MarkLayer marks={state.marks} photoSize={photoSize} />
           </View>
           <View className="flex-1 justify-center bg-background">
-            {status === "loading" && <ActivityIndicator aria-label="Loading photo" />}
+            {status === "loading" && (
+              <ActivityIndicator aria-label="Loading photo" color={palette.dark.foreground} />
+            )}
             {status === "unavailable" && (
               <Banner
                 glyph={CloudOff}

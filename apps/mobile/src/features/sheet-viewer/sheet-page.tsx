@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { Text } from "@/components/ui/text"
 import { SHEET_ILLUSTRATION } from "@/features/drawings/revision-thumbnail"
 import { useAction } from "@/lib/use-action"
+import { useColors } from "@/theme/theme"
 
 import type { Size } from "./sheet-geometry"
 import type { PageImage } from "./use-page-image"
@@ -37,25 +38,31 @@ export function SheetPage({ image, ...props }: PageContentProps & { image: PageI
 
 function MissingPage({ image }: { image: PageImage }): ReactNode {
   const { errorMessage, isOffline } = image
+  const colors = useColors()
   const retry = useAction(image.retryDownload)
   if (errorMessage === null && !isOffline) {
     return (
       <View className="flex-1 justify-center p-4">
         <View className="items-center justify-center gap-3 bg-background" style={styles.sheet}>
-          <ActivityIndicator className="text-muted-foreground" />
+          <ActivityIndicator color={colors.foreground} />
           <Text variant="secondary">Loading the sheet…</Text>
         </View>
       </View>
     )
   }
   return (
-    <ScrollView contentContainerClassName="grow">
+    <ScrollView contentContainerClassName="grow px-4">
       <EmptyState
         illustration={SHEET_ILLUSTRATION}
         title={errorMessage ? "This page didn't load" : "Not on this phone yet"}
         message={errorMessage ?? "This page downloads as soon as you're back online."}
       >
-        <Button label="Retry" isBusy={retry.isPending} onPress={() => retry.run()} />
+        <Button
+          label="Retry"
+          className="px-10"
+          isBusy={retry.isPending}
+          onPress={() => retry.run()}
+        />
       </EmptyState>
     </ScrollView>
   )

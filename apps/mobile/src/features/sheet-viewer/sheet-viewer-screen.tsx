@@ -52,6 +52,7 @@ function SheetContent({ summary, ...options }: ContentProps): ReactNode {
   const image = usePageImage({ revision, pageNumber })
   const [selectedSnagId, setSelectedSnagId] = useState<string | null>(null)
   const selectedSnag = pinnedSnags.find(({ id }) => id === selectedSnagId)
+  const isPositioningPin = placement !== null && !placement.isChoosingSnag
   const newerRevision = revision.supersededAt ? findIssuedRevision(summary) : undefined
 
   function showPin({ id, pin }: PinnedSnag): void {
@@ -78,7 +79,9 @@ function SheetContent({ summary, ...options }: ContentProps): ReactNode {
         )}
       </ScreenHeader>
       {newerRevision && <SupersededBanner newerRevision={newerRevision} />}
-      <EarlierPinsBanner summary={summary} revisionId={revision.id} className="mx-4 mb-2" />
+      {!isPositioningPin && (
+        <EarlierPinsBanner summary={summary} revisionId={revision.id} className="mx-4 mb-2" />
+      )}
       <SheetPage
         image={image}
         zoomRef={zoom}
@@ -100,7 +103,7 @@ function SheetContent({ summary, ...options }: ContentProps): ReactNode {
           snags={pinnedSnags}
           onChange={viewer.showPage}
         />
-        {placement && !placement.isChoosingSnag ? (
+        {isPositioningPin ? (
           <PlacementBar
             viewer={viewer}
             placement={placement}
