@@ -1,3 +1,4 @@
+import { findRecord, signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
 
 const LONG_PRESS_MS = 1200
@@ -14,7 +15,9 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl("Open")
   await driver.findControl(/^Pin: #15/).waitFor()
   await driver.captureScreen("sheet")
-  await driver.pressControl(/^Pin: #15/)
+  await driver.pressControl(/^\d+ pins?$/)
+  await driver.captureScreen("sheet-pin-list")
+  await driver.pressButtons("Close", /^Pin: #15/)
   await driver.captureScreen("sheet-pin")
   await driver.pressControl("Open snag")
   await driver.captureScreen("snag-pinned")
@@ -26,7 +29,10 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.captureScreen("sheet-new-pin")
   await driver.pressControl("Log a new snag")
   await driver.captureScreen("snag-new-pinned")
-  await driver.pressControl("Close")
+  await driver.fillField("Description", "Socket is out of level")
+  await driver.pressButtons("Close", "Finish later", "Add pin", "Pin here", "Log a new snag")
+  await driver.captureScreen("snag-unfinished")
+  await driver.pressButtons("Discard it", "Close")
 
   await driver.pressControl(/pinned on an earlier revision/)
   await driver.pressControl(/Loose handrail/, "radio")
@@ -50,4 +56,34 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl("Settings")
   await driver.findControl("Clear offline drawings").scrollIntoViewIfNeeded()
   await driver.captureScreen("settings-storage")
+  await captureMissingPage(await driver.openDevice())
+}
+
+async function captureMissingPage(driver: Driver): Promise<void> {
+  // An unanswered route holds the download.
+  await driver.page.route("**/pages/*", () => {})
+  await driver.signIn()
+  await driver.pressControl(/^Courtyard House/)
+  await driver.pressControl("Drawings", "tab")
+  await driver.pressButtons(/Ground Floor Plan/, "Open")
+  await driver.captureScreen("sheet-loading")
+  await driver.setOffline(true)
+  await driver.waitForText("Not on this phone yet")
+  await driver.captureScreen("sheet-offline")
+
+  await driver.page.route("**/pages/*", (route) => route.fulfill({ status: 500 }))
+  await driver.setOffline(false)
+  await driver.openApp()
+  await driver.pressControl(/^Courtyard House/)
+  await driver.pressControl("Drawings", "tab")
+  await driver.pressButtons(/Ground Floor Plan/, "Open")
+  await driver.waitForText("This page didn't load")
+  await driver.captureScreen("sheet-failed")
+
+  await driver.pressButtons("Back", "Back", /Kitchen Elevations/, "Open")
+  const owner = await signInMember()
+  const drawing = await findRecord(owner, "drawing", "Kitchen Elevations")
+  await owner.sendJson("DELETE", `/drawings/${drawing.id}`)
+  await driver.waitForText("This drawing was deleted")
+  await driver.captureScreen("sheet-deleted")
 }

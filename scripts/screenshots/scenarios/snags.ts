@@ -1,4 +1,5 @@
-import { getDemoPhotoPath } from "../demo-studio"
+import { closeServerSnag } from "../../../testing/snag-requests"
+import { findRecord, getDemoPhotoPath, signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
@@ -6,6 +7,16 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl(/^Hill Street Café/)
   await driver.pressControl("Snags", "tab")
   await driver.captureScreen("snags-empty")
+  await driver.pressButtons("Back", /^Orchard Pavilion/)
+  await driver.pressControl("Snags", "tab")
+  await driver.pressControl(/^Closed/, "radio")
+  await driver.captureScreen("snags-none-closed")
+  const owner = await signInMember()
+  const { id: projectId } = await findRecord(owner, "project", "Orchard Pavilion")
+  for (const snag of await owner.listRecords("snag"))
+    if (snag.projectId === projectId) await closeServerSnag(owner, snag)
+  await driver.pressControl("Open 0", "radio")
+  await driver.captureScreen("snags-all-closed")
   await driver.pressControl("Back")
 
   await driver.pressControl(/^Courtyard House/)
@@ -23,26 +34,53 @@ export async function runScenario(driver: Driver): Promise<void> {
 
   await driver.pressControl(/Cracked floor tile/)
   await driver.captureScreen("snag")
-  await captureContractorImage(driver)
+  await driver.pressControl("Snag options")
+  await driver.captureScreen("snag-menu")
+  await driver.pressControl("Delete snag")
+  await driver.captureScreen("snag-delete")
+  await driver.pressButtons("Cancel", "Snag options", "Edit snag")
+  await driver.captureScreen("snag-edit")
+  await driver.pressControl("Close")
+  await showSharedImages(driver)
+  await driver.pressControl("Send to contractor")
+  await captureSharedImage(driver, "snag-contractor-image-landscape")
   await driver.setOffline(true)
   await driver.chooseFiles("Gallery", [getDemoPhotoPath("snag-tile-after")])
   await driver.waitForText("1 of 5")
   await driver.captureScreen("snag-after-photo")
   await driver.pressControl("Close")
   await driver.captureScreen("snag-closed")
+  await driver.pressButtons("Reopen", "Reopen snag")
+  await driver.captureScreen("snag-reopened")
   await driver.pressControl("Back")
+  await driver.pressControl(/^Closed/, "radio")
+  await driver.captureScreen("snags-closed")
+  await driver.pressControl(/^Open/, "radio")
 
-  await driver.pressControl("New snag")
-  await driver.chooseFiles("Gallery", [getDemoPhotoPath("snag-paint-before")])
-  await driver.waitForText("1 of 5")
+  await driver.pressButtons("New snag", "Save")
+  await driver.captureScreen("snag-new-invalid")
+  await driver.chooseFiles(
+    "Gallery",
+    ["snag-paint-before", "visit-plaster-02"].map(getDemoPhotoPath),
+  )
+  await driver.waitForText("2 of 5")
   await driver.fillField("Description", "Paint drips on the skirting")
   await driver.pressControl("Hall")
   await driver.pressControl("Fine Coat Painters")
   await driver.captureScreen("snag-new")
+
+  await driver.page.context().clearPermissions()
+  await driver.page.context().grantPermissions([])
+  await driver.pressButtons("Save", /Paint drips/)
+  await driver.captureScreen("snag-pending-camera-denied")
+  await driver.pressControl("Send to contractor")
+  await driver.captureScreen("snag-photo-choice")
+  await driver.pressControl("Photo 2", "radio")
+  await captureSharedImage(driver, "snag-contractor-image-portrait")
 }
 
 /** The browser's share stand-in opens the file, which this shows over the app instead. */
-async function captureContractorImage(driver: Driver): Promise<void> {
+async function showSharedImages(driver: Driver): Promise<void> {
   await driver.page.evaluate(() => {
     window.open = (url) => {
       const image = Object.assign(new Image(), { src: url, alt: "Shared image" })
@@ -52,9 +90,11 @@ async function captureContractorImage(driver: Driver): Promise<void> {
       return null
     }
   })
-  await driver.pressControl("Send to contractor")
+}
+
+async function captureSharedImage(driver: Driver, name: string): Promise<void> {
   const image = driver.page.getByAltText("Shared image")
   await image.waitFor()
-  await driver.captureScreen("snag-contractor-image")
+  await driver.captureScreen(name)
   await image.evaluate((element) => element.remove())
 }

@@ -1,8 +1,10 @@
+import type { ChangePage } from "../../../apps/mobile/src/api/types"
 import { findRecord, signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
 
 export async function runScenario(driver: Driver): Promise<void> {
   await captureFirstLoad(driver)
+  await capturePartialDownload(await driver.openDevice())
   await captureFailedChanges(driver)
   await captureDeletedRecords(driver)
 }
@@ -27,6 +29,23 @@ async function captureFirstLoad(driver: Driver): Promise<void> {
   await driver.captureScreen("first-load-offline")
   await driver.page.unrouteAll({ behavior: "ignoreErrors" })
   await driver.openApp()
+}
+
+async function capturePartialDownload(driver: Driver): Promise<void> {
+  // The first page holds only the projects, and the next pull is unanswered.
+  await driver.page.route("**/sync*", async (route) => {
+    if (new URL(route.request().url()).searchParams.get("cursor")) return
+    const response = await route.fetch()
+    const page = (await response.json()) as ChangePage
+    const changes = page.changes.filter(({ type }) => type === "project")
+    await route.fulfill({ response, json: { ...page, changes, hasMore: true } })
+  })
+  await driver.signIn()
+  await driver.pressControl(/^Courtyard House/)
+  await driver.captureScreen("first-load-visits")
+  await driver.pressControl("Snags", "tab")
+  await driver.captureScreen("first-load-snags")
+  await driver.page.close()
 }
 
 async function captureFailedChanges(driver: Driver): Promise<void> {
@@ -73,6 +92,14 @@ async function captureDeletedRecords(driver: Driver): Promise<void> {
   await owner.sendJson("DELETE", `/snags/${snag.id}`)
   await driver.waitForText("This snag was deleted")
   await driver.captureScreen("deleted-snag")
+
+  await driver.pressControl("Go back")
+  const visit = await findRecord(owner, "visit", "Island top fitted")
+  await driver.pressControl("Visits", "tab")
+  await driver.pressControl(/Island top fitted/)
+  await owner.sendJson("DELETE", `/visits/${visit.id}`)
+  await driver.waitForText("This visit was deleted")
+  await driver.captureScreen("deleted-visit")
 
   await driver.pressControl("Go back")
   await owner.sendJson("DELETE", `/projects/${snag.projectId}`)

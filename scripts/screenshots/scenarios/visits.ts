@@ -8,6 +8,8 @@ const PHOTO_NAMES = [
   "visit-plaster-01",
 ]
 
+const EMPTY_FILE = { name: "scan.jpg", mimeType: "image/jpeg", buffer: Buffer.alloc(0) }
+
 export async function runScenario(driver: Driver): Promise<void> {
   await driver.signIn()
   await driver.waitForText("Courtyard House")
@@ -37,10 +39,17 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.captureScreen("visit-menu")
   await driver.pressControl("Move to another project")
   await driver.captureScreen("visit-move")
-  await driver.pressControl("Close")
-  await driver.pressControl("Back")
+  await driver.pressControl(/^Hill Street Café/, "radio")
+  await driver.captureScreen("visit-move-confirmation")
+  await driver.pressButtons("Cancel", "Visit options", "Delete visit")
+  await driver.captureScreen("visit-delete")
+  await driver.pressButtons("Cancel", "Back")
 
-  await driver.pressControl("Quick visit")
+  await driver.pressButtons("Quick visit", "Save to Courtyard House")
+  await driver.chooseFiles("Gallery", EMPTY_FILE)
+  await driver.waitForText(/wasn't added/)
+  await driver.captureScreen("quick-visit-invalid")
+  await driver.pressButtons("Close", "Quick visit")
   await driver.chooseFiles("Gallery", PHOTO_NAMES.map(getDemoPhotoPath))
   await driver.waitForText("4 of 20")
   await driver.fillField("Note", "Pendants are live. Final clean on Thursday.")
@@ -60,4 +69,15 @@ export async function runScenario(driver: Driver): Promise<void> {
   await driver.pressControl("Project options")
   await driver.pressControl("Edit project")
   await driver.captureScreen("project-edit")
+  await driver.pressButtons("Close", "Back")
+  await captureFilingQuestions(driver)
+}
+
+async function captureFilingQuestions(driver: Driver): Promise<void> {
+  await driver.pressButtons(/^Hill Street Café/, "Quick visit")
+  await driver.captureScreen("quick-visit-other-project")
+  await driver.pressControl(/^Courtyard House/, "radio")
+  await driver.fillField("Note", "Snag walk with the tiler.")
+  await driver.pressButtons("Close", "Finish later", "Quick visit")
+  await driver.captureScreen("quick-visit-unfinished")
 }
