@@ -54,18 +54,28 @@ test("Download all saves a ZIP named after the project", async ({ page, owner, p
   expect(await download.failure()).toBeNull()
 })
 
-test("a long list expands, fits 320 px and is accessible", async ({ page, owner, project }) => {
-  for (let number = 1; number <= 7; number += 1) {
-    const fields = { sheetNumber: `A-${number}`, title: "W".repeat(120) }
-    const drawing = await createDrawing(owner, project, fields)
-    await createRevision(owner, drawing, { isGFC: true }, PHOTO_PATH)
-  }
-  await page.setViewportSize({ width: 320, height: 568 })
-  await page.goto(getClientUrl(project))
+test.describe("seven drawings with long titles, at 320 px", () => {
+  test.use({ viewport: { width: 320, height: 568 } })
 
-  await page.getByText("1 more").click()
+  test.beforeEach(async ({ page, owner, project }) => {
+    for (let number = 1; number <= 7; number += 1) {
+      const fields = { sheetNumber: `A-${number}`, title: "W".repeat(120) }
+      const drawing = await createDrawing(owner, project, fields)
+      await createRevision(owner, drawing, { isGFC: true }, PHOTO_PATH)
+    }
+    await page.goto(getClientUrl(project))
+    await page.getByText("1 more").click()
+  })
 
-  await expect(page.getByText("A-7")).toBeVisible()
-  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320)
-  expect(await listAccessibilityViolations(page)).toEqual([])
+  test("expand to show the last", async ({ page }) => {
+    await expect(page.getByText("A-7")).toBeVisible()
+  })
+
+  test("do not widen the page", async ({ page }) => {
+    await expect(page.locator("html")).toHaveJSProperty("scrollWidth", 320)
+  })
+
+  test("meet WCAG 2.2 AA", async ({ page }) => {
+    expect(await listAccessibilityViolations(page)).toEqual([])
+  })
 })

@@ -27,22 +27,25 @@ test("a second page of milestones keeps the totals of all", async ({ page, owner
   await expect(page.getByText("Balance 13,000.00")).toBeVisible()
 })
 
-test("the longest name and amount are accessible on a small phone", async ({
-  page,
-  owner,
-  project,
-}) => {
+test.describe("a milestone with the longest name and amount, at 320 px", () => {
   const name = "<b>{{ 7*7 }}</b>".padEnd(120, "W")
-  await postMilestone(owner, project, {
-    name,
-    billedAmount: "999999999999.99",
-    billedDate: "2026-09-30",
+  test.use({ viewport: { width: 320, height: 568 } })
+
+  test.beforeEach(async ({ page, owner, project }) => {
+    const billing = { billedAmount: "999999999999.99", billedDate: "2026-09-30" }
+    await postMilestone(owner, project, { name, ...billing })
+    await page.goto(getClientUrl(project))
   })
-  await page.setViewportSize({ width: 320, height: 568 })
 
-  await page.goto(getClientUrl(project))
+  test("shows its name as typed", async ({ page }) => {
+    await expect(page.getByRole("heading", { name })).toBeVisible()
+  })
 
-  await expect(page.getByRole("heading", { name })).toBeVisible()
-  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320)
-  expect(await listAccessibilityViolations(page)).toEqual([])
+  test("does not widen the page", async ({ page }) => {
+    await expect(page.locator("html")).toHaveJSProperty("scrollWidth", 320)
+  })
+
+  test("meets WCAG 2.2 AA", async ({ page }) => {
+    expect(await listAccessibilityViolations(page)).toEqual([])
+  })
 })

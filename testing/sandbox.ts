@@ -24,17 +24,28 @@ export function spawnServerModule(
   })
 }
 
-/** Starts the sandbox for this process and its workers, and returns the function that stops it. */
-export async function startSandbox(): Promise<() => Promise<void>> {
-  const child = spawnServerModule("dev.production_sandbox")
+/** Resolves once `moduleName` has printed its first line. It runs until its stdin closes. */
+export async function startServerModule(
+  moduleName: string,
+): Promise<{ firstLine: string; stopModule: () => Promise<void> }> {
+  const child = spawnServerModule(moduleName)
   const exit = once(child, "exit")
   const [firstLine] = await Promise.race([once(createInterface(child.stdout), "line"), exit])
-  if (typeof firstLine !== "string") throw new Error(`The sandbox exited with code=${firstLine}`)
-  process.env.CORBEL_SANDBOX = firstLine
-  return async () => {
-    child.stdin.end()
-    await exit
+  if (typeof firstLine !== "string") throw new Error(`${moduleName} exited with code=${firstLine}`)
+  return {
+    firstLine,
+    async stopModule() {
+      child.stdin.end()
+      await exit
+    },
   }
+}
+
+/** Starts the sandbox for this process and its workers, and returns the function that stops it. */
+export async function startSandbox(): Promise<() => Promise<void>> {
+  const { firstLine, stopModule } = await startServerModule("dev.production_sandbox")
+  process.env.CORBEL_SANDBOX = firstLine
+  return stopModule
 }
 
 export function getSandbox(): Sandbox {
