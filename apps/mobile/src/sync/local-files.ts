@@ -6,7 +6,7 @@ import type { Services } from "@/services/services"
 import { throwStorageError } from "./member-storage"
 import type { LocalFile } from "./operation"
 
-/** The files that drafts and operations own. A file is deleted when its last owner lets it go. */
+/** The files that drafts and operations own. A file is deleted when its last owner releases it. */
 export class LocalFiles {
   readonly store = createStore(() => ({ filesByMediaId: new Map<string, LocalFile>() }))
   private readonly directory: string

@@ -1,7 +1,7 @@
 import { saveVisit, setUpSyncedPhone, waitUntilIdle, waitUntilSynced } from "@tests/sync-driver"
 import { createDeferred, waitUntil } from "@tests/wait"
 
-/** Holds back the response to the next request for `route` until `release` is called. */
+/** Delays the response to the next request for `route` until `release` is called. */
 function delayNextResponse(phone, route) {
   const received = createDeferred()
   const released = createDeferred()

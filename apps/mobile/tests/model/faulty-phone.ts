@@ -10,7 +10,7 @@ function buildErrorResponse(status) {
   return Response.json({ code: "injected" }, { status, headers: API_HEADERS })
 }
 
-/** Each fault stands between the phone and the server for one request. */
+/** Each fault intercepts one request. */
 export const NETWORK_FAULTS = {
   dropResponse: (sendRequest) => sendRequest().then(() => Promise.reject(new Error("Dropped"))),
   duplicateRequest: (sendRequest) =>

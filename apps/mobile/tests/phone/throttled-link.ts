@@ -48,7 +48,7 @@ export class ThrottledLink {
     }
   }
 
-  /** The clock stands still during a real request, which would otherwise time out. */
+  /** The clock does not advance during a real request, which would otherwise time out. */
   advanceTimeUntil(predicate) {
     return waitUntil(() => {
       if (this.requestCount === 0) this.phone.clock.advanceTime(STEP_MS)

@@ -105,7 +105,7 @@ export async function deleteDrawing(
   { writer, outbox, recovery }: Workspace,
   drawing: Drawing,
 ): Promise<void> {
-  // An unsent revision would be published before the delete, and a failed one would block it.
+  // A queued revision could be published before the delete, and a failed one can no longer sync.
   const obsoleteRevisions = outbox.operations.filter(
     ({ recordType, fields, status, mayBeApplied }) =>
       recordType === "drawingRevision" &&
