@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test"
 
+import { BUNDLE_URL_PATTERN, rewriteResponses } from "./rewrite-responses"
+
 interface Fiber {
   return: Fiber | null
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null
@@ -10,11 +12,9 @@ interface Fiber {
  * `fontScale` and drops the props that limit scaling, so those are read from each element's fiber.
  */
 export async function emulateTextScale(page: Page, textScale: number): Promise<void> {
-  await page.route("**/_expo/**/*.js", async (route) => {
-    const response = await route.fetch()
-    const body = (await response.text()).replaceAll("fontScale: 1", `fontScale: ${textScale}`)
-    await route.fulfill({ contentType: "text/javascript", body })
-  })
+  await rewriteResponses(page, BUNDLE_URL_PATTERN, (bundle) =>
+    bundle.replaceAll("fontScale: 1", `fontScale: ${textScale}`),
+  )
   await page.addInitScript((scale) => {
     new MutationObserver(() => {
       const selector = ":is([dir=auto], [dir=auto] span, input, textarea):not([data-text-scale])"
