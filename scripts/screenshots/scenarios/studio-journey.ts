@@ -197,7 +197,7 @@ async function handOverProject(driver: Driver): Promise<void> {
   // Sharing before the new status has synced would ask for a confirmation.
   await Promise.all([
     driver.page.waitForResponse((response) => response.request().method() === "PATCH"),
-    driver.pressButtons("Continue", "Save changes"),
+    driver.pressButtons("Continue", "Hand over project"),
   ])
   await driver.captureScreen("18-handover-pack")
   await driver.page.route("**/reports/handover*", async (route) => {

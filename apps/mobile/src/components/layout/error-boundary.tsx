@@ -19,10 +19,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children
     return (
-      <MessageScreen
-        title="Something went wrong"
-        message="Everything you saved is still on this phone."
-      >
+      <MessageScreen title="Something went wrong" message="Nothing you saved has been lost.">
         <Button label="Back to Corbel" onPress={() => this.setState({ hasError: false })} />
       </MessageScreen>
     )

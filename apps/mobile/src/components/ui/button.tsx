@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { ActivityIndicator } from "react-native"
 
 import { mergeClasses } from "@/lib/class-names"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 import { type ColorToken, useColors } from "@/theme/theme"
 
@@ -53,6 +54,8 @@ export function Button({
 }: Props): ReactNode {
   const colors = useColors()
   const isNarrow = useIsNarrowScreen()
+  // With large text, a regular button's label needs the icon's width.
+  const hasRoomForIcon = !useIsLargeText() || size === "compact"
   const color = disabled ? "muted-foreground" : CONTENT_COLORS[variant]
   const shownVariant = disabled && variant !== "ghost" ? "secondary" : variant
   return (
@@ -68,7 +71,9 @@ export function Button({
       {...props}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {glyph && !isBusy && <Icon glyph={glyph} color={color} size={size === "compact" ? 16 : 20} />}
+      {glyph && hasRoomForIcon && !isBusy && (
+        <Icon glyph={glyph} color={color} size={size === "compact" ? 16 : 20} />
+      )}
       <Text
         variant={size === "compact" ? "label" : "strong"}
         numberOfLines={2}

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    padding: 24,
+    padding: 16,
     pointerEvents: "box-none",
   },
   content: { width: "100%", maxWidth: 400, maxHeight: "90%" },

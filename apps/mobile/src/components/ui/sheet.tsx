@@ -34,7 +34,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
               variant="heading"
               numberOfLines={2}
               maxFontSizeMultiplier={1.4}
-              className="flex-1 py-2"
+              className="my-2 flex-1"
             >
               {title}
             </Text>

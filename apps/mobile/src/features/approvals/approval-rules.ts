@@ -44,7 +44,7 @@ export function summarizeRequest(approval: Approval): string {
   const hasOptions = Object.keys(approval.optionLabels).length > 0
   const parts = [
     TYPE_LABELS[approval.type],
-    hasOptions && `client picks 1 of ${approval.photoIds.length}`,
+    hasOptions && `client picks 1\u00a0of\u00a0${approval.photoIds.length}`,
     approval.sheetNumber,
     approval.revisionLabel && formatRevisionLabel(approval.revisionLabel),
   ]

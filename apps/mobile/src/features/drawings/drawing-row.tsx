@@ -12,6 +12,7 @@ import { FieldError } from "@/components/ui/text-field"
 import { Touchable } from "@/components/ui/touchable"
 import { OfflineMark } from "@/features/offline-drawings/offline-mark"
 import { SyncBadge } from "@/features/workspace/sync-badge"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 import type { DrawingSummary } from "./drawing-rules"
 import { formatRevisionLabel } from "./revision-labels"
@@ -36,6 +37,7 @@ export const DrawingRow = memo(
 function DrawingRowContent({ summary }: Props): ReactNode {
   const { drawing, revisions, current, syncState } = summary
   const navigation = useNavigation()
+  const isLargeText = useIsLargeText()
   const previous = revisions.at(-2)
   return (
     <Touchable
@@ -44,14 +46,16 @@ function DrawingRowContent({ summary }: Props): ReactNode {
       onPress={() => navigation.navigate("Drawing", { drawingId: drawing.id })}
     >
       <View className="flex-row items-center gap-3">
-        <RevisionThumbnail revision={current} className="w-[32%] max-w-36" />
+        {!isLargeText && <RevisionThumbnail revision={current} className="w-[32%] max-w-36" />}
         <View className="flex-1 gap-0.5">
           {drawing.sheetNumber !== null && <Text variant="caption">{drawing.sheetNumber}</Text>}
-          <Text variant="strong" numberOfLines={2}>
-            {drawing.title}
-          </Text>
-          <RevisionStatus revision={current}>
+          <View className="flex-row items-center gap-2">
+            <Text variant="strong" numberOfLines={2} className="flex-1">
+              {drawing.title}
+            </Text>
             {current && <OfflineMark revision={current} isCompact />}
+          </View>
+          <RevisionStatus revision={current}>
             {syncState === "failed" ? (
               <Badge tone="destructive" glyph={CircleAlert} label="Failed" />
             ) : (

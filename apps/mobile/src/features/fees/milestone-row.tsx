@@ -7,7 +7,9 @@ import { Badge } from "@/components/ui/badge"
 import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
 import { SyncBadge } from "@/features/workspace/sync-badge"
+import { mergeClasses } from "@/lib/class-names"
 import { formatShortDate } from "@/lib/dates"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 import { AmountText } from "./amount-text"
 import { formatAmount } from "./amounts"
@@ -20,6 +22,7 @@ interface Props {
 
 export function MilestoneRow({ milestone, currency }: Props): ReactNode {
   const navigation = useNavigation()
+  const isLargeText = useIsLargeText()
   const { id, name, projectId } = milestone.record
   return (
     <Touchable
@@ -28,7 +31,11 @@ export function MilestoneRow({ milestone, currency }: Props): ReactNode {
       onPress={() => navigation.navigate("Milestone", { projectId, milestoneId: id })}
     >
       <View className="flex-row flex-wrap gap-x-3">
-        <Text variant="strong" numberOfLines={2} className="grow basis-2/5">
+        <Text
+          variant="strong"
+          numberOfLines={2}
+          className={isLargeText ? "w-full" : "grow basis-2/5"}
+        >
           {name}
         </Text>
         <AmountText amount={milestone.billedAmount} currency={currency} />
@@ -41,7 +48,12 @@ export function MilestoneRow({ milestone, currency }: Props): ReactNode {
             </Text>
           ))}
         </View>
-        <View className="ml-auto shrink items-end gap-1">
+        <View
+          className={mergeClasses(
+            "shrink gap-1",
+            isLargeText ? "items-start" : "ml-auto items-end",
+          )}
+        >
           <OutstandingBadge milestone={milestone} currency={currency} />
           <SyncBadge syncState={milestone.syncState} />
         </View>

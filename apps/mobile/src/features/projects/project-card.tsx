@@ -31,7 +31,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactNode
           {lastVisitDate ? `Visited ${formatRelativeDate(lastVisitDate)}` : "No visits yet"}
         </Text>
       </View>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text variant="secondary" numberOfLines={1} className="shrink grow">
           {project.clientName}
         </Text>

@@ -34,7 +34,9 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
   const status = useWatch({ control: form.control, name: "status" })
   const reports = useReportSharing()
-  const editTitle = route.params.isHandover ? "Hand over" : "Edit project"
+  const isHandover = route.params.isHandover && isHandingOver(original, status)
+  const editTitle = isHandover ? "Hand over" : "Edit project"
+  const editLabel = isHandover ? "Hand over project" : "Save changes"
   return (
     <Screen>
       <ScreenHeader leading="close" title={original ? editTitle : "New project"} />
@@ -42,7 +44,7 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
         errorMessage={save.errorMessage ?? upgradePrompt.resumeSave.errorMessage}
         footer={
           <Button
-            label={original ? "Save changes" : "Create project"}
+            label={original ? editLabel : "Create project"}
             isBusy={save.isPending}
             onPress={() => save.run()}
           />
@@ -92,7 +94,7 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactN
         {original && isHandingOver(original, status) && (
           <HandoverSummary projectId={original.id} onShowSnags={() => showSnags(original)} />
         )}
-        {original && (
+        {original && !isHandover && (
           <ListRow
             title="Delete project"
             glyph={Trash}

@@ -25,7 +25,7 @@ test("the project menu hands a project over", async () => {
   await pressControl("Project options")
 
   await pressControl("Hand over")
-  await pressControl("Save changes")
+  await pressControl("Hand over project")
 
   await expectServerRecords(owner, "project", [{ status: "handedOver" }])
 })

@@ -102,9 +102,16 @@ export function ResultRow({ result, terms }: { result: SearchResult; terms: stri
             ),
           )}
         </Text>
-        <Text variant="secondary" numberOfLines={2}>
-          {[project?.name, ...details].filter(Boolean).join("\u00a0· ")}
-        </Text>
+        {project && (
+          <Text variant="secondary" numberOfLines={1}>
+            {project.name}
+          </Text>
+        )}
+        {details.length > 0 && (
+          <Text variant="secondary" numberOfLines={2}>
+            {details.filter(Boolean).join("\u00a0· ")}
+          </Text>
+        )}
       </View>
     </Touchable>
   )

@@ -9,6 +9,7 @@ import { Banner, ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import { useAction } from "@/lib/use-action"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 import { EMAIL_INPUT_PROPS, emailFormSchema } from "./credentials"
 import { useSessionManager } from "./session-context"
@@ -25,6 +26,7 @@ export function EmailStep({ defaultEmail, isSessionExpired, onCodeSent }: Props)
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: defaultEmail },
   })
+  const isLargeText = useIsLargeText()
   const sendCode = useAction(() =>
     form.handleSubmit(async ({ email }) => {
       await manager.requestCode(email)
@@ -35,7 +37,7 @@ export function EmailStep({ defaultEmail, isSessionExpired, onCodeSent }: Props)
     <>
       <View className="gap-3">
         <Text role="heading" variant="display">
-          {"Every site visit,\none link for the client."}
+          {`Every site visit,${isLargeText ? " " : "\n"}one link for the client.`}
         </Text>
         <Text className="text-muted-foreground">
           {"Sign in to Corbel with your email. We'll send you a six-digit code."}

@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text"
 import { SyncBanner } from "@/features/uploads/sync-banner"
 import { QuickVisitButton } from "@/features/visits/quick-visit-button"
 import { useStudio } from "@/features/workspace/use-records"
+import { useIsLargeText } from "@/lib/use-is-large-text"
 
 interface SectionProps {
   title: string
@@ -47,14 +48,15 @@ export function SettingsSection({ title, children }: SectionProps): ReactNode {
   )
 }
 
-/** Its icon takes an avatar's width, so that the titles of all rows align. */
-export function SettingsRow({ glyph, ...props }: ListRowProps): ReactNode {
+/** Its icon takes an avatar's width, so that all titles align. Large text displaces both. */
+export function SettingsRow({ glyph, leading, ...props }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText()
   const icon = glyph && (
     <View className="w-11 items-center">
       <Icon glyph={glyph} color={props.isDestructive ? "destructive" : "foreground"} />
     </View>
   )
-  return <ListRow leading={icon} {...props} />
+  return <ListRow leading={!isLargeText && (leading ?? icon)} {...props} />
 }
 
 /** A row that opens another screen if it has `onPress`. */

@@ -35,7 +35,9 @@ export function StudioSection(): ReactNode {
       />
       <NavigationRow
         title="Team"
-        subtitle={invitationCount > 0 ? `${memberLabel} · ${invitationCount} invited` : memberLabel}
+        subtitle={
+          invitationCount > 0 ? `${memberLabel} · ${invitationCount}\u00a0invited` : memberLabel
+        }
         glyph={Users}
         onPress={() => navigation.navigate("Team")}
       />

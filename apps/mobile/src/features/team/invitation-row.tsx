@@ -10,8 +10,8 @@ import { ActionSheet } from "@/components/ui/action-sheet"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Icon } from "@/components/ui/icon"
 import { IconButton } from "@/components/ui/icon-button"
-import { ListRow } from "@/components/ui/list-row"
 import { showToast } from "@/components/ui/toast"
+import { SettingsRow } from "@/features/settings/settings-layout"
 import { mergeClasses } from "@/lib/class-names"
 import { formatRelativeDate } from "@/lib/dates"
 import { useServices } from "@/services/services-context"
@@ -35,7 +35,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
   const closeDialog = (): void => setDialog(null)
   return (
     <>
-      <ListRow
+      <SettingsRow
         title={email}
         subtitle={`${hasExpired ? "Expired" : "Expires"} ${formatRelativeDate(expiresAt)}`}
         leading={

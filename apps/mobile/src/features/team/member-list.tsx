@@ -2,8 +2,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis"
 import { type ReactNode, useState } from "react"
 
 import { IconButton } from "@/components/ui/icon-button"
-import { ListRow } from "@/components/ui/list-row"
-import { SettingsSection } from "@/features/settings/settings-layout"
+import { SettingsRow, SettingsSection } from "@/features/settings/settings-layout"
 
 import { MemberAvatar } from "./member-avatar"
 import { MemberDialog, type MemberDialogState } from "./member-dialogs"
@@ -30,7 +29,7 @@ export function MemberList(): ReactNode {
   return (
     <SettingsSection title="Members">
       {members.map((member) => (
-        <ListRow
+        <SettingsRow
           key={member.id}
           title={getMemberName(member)}
           subtitle={[member.role === "owner" && "Owner", member.displayName && member.email]
