@@ -45,6 +45,7 @@ async function captureUnavailablePurchases(driver: Driver): Promise<void> {
   const owner = await signInMember()
   await owner.setPlan("free")
   await driver.signIn()
+  await driver.waitForText("Courtyard House")
   await driver.pressControl("Add project")
   await driver.fillField("Project name", "Mill Lane Bakery")
   await driver.fillField("Client name", "Mill Lane Bakery Ltd")
