@@ -55,7 +55,7 @@ export function UpgradeSheet({ projectId, onResolved, onClose }: Props): ReactNo
             {excessCount > 1 ? `Or archive ${excessCount} projects` : "Or archive a project"}
           </Text>
           <Text variant="secondary" className="mb-1">
-            {"Archiving keeps a project's records and its client's link."}
+            Records and client links are kept.
           </Text>
           <ErrorBanner message={archive.errorMessage} />
           {activeProjects.map((project) => (
