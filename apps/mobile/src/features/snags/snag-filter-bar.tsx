@@ -7,6 +7,7 @@ import { ChipScroller } from "@/components/ui/chip-scroller"
 import { OptionSheet, type SheetOption } from "@/components/ui/option-sheet"
 import { mergeClasses } from "@/lib/class-names"
 import { formatCount } from "@/lib/text"
+import { useIsNarrowScreen } from "@/lib/use-is-narrow-screen"
 
 import { filterSnags, groupByName, type NameField, type SnagFilters } from "./snag-filters"
 import type { Snag } from "./snag-rules"
@@ -47,6 +48,7 @@ export function SnagFilterBar(props: Props): ReactNode {
 
 function NameFilter({ field, snags, filters, onChange }: Props & { field: NameField }): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false)
+  const isNarrow = useIsNarrowScreen()
   const label = FIELD_LABELS[field]
   const selectedName = filters[field]
 
@@ -67,7 +69,7 @@ function NameFilter({ field, snags, filters, onChange }: Props & { field: NameFi
       <FilterChip
         label={selectedName === null ? label : selectedName || EMPTY_NAME_LABEL}
         accessibilityHint={`Filters by ${label.toLowerCase()}`}
-        glyph={ChevronDown}
+        glyph={isNarrow ? undefined : ChevronDown}
         isActive={selectedName !== null}
         onPress={() => setIsChoosing(true)}
       />
@@ -90,12 +92,14 @@ function FilterChip({
   isActive,
   ...props
 }: ComponentProps<typeof Button> & { isActive: boolean }): ReactNode {
+  const isNarrow = useIsNarrowScreen()
   return (
     <Button
       size="compact"
       variant={isActive ? "secondary" : "ghost"}
       className={mergeClasses(
-        "max-w-64 flex-row-reverse gap-1 border px-3.5",
+        "max-w-64 flex-row-reverse gap-1 border",
+        isNarrow ? "px-2.5" : "px-3.5",
         isActive ? "border-foreground" : "border-border",
       )}
       {...props}
