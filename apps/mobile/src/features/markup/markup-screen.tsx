@@ -1,20 +1,19 @@
 import { StatusBar } from "expo-status-bar"
-import CloudOff from "lucide-react-native/icons/cloud-off"
 import Undo from "lucide-react-native/icons/undo-2"
 import { type ReactNode, useRef, useState } from "react"
-import { ActivityIndicator, PixelRatio, View } from "react-native"
+import { PixelRatio, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { LeaveDialog } from "@/components/form/leave-guard"
 import { Screen } from "@/components/layout/screen"
 import { ScreenHeader } from "@/components/layout/screen-header"
-import { Banner, ErrorBanner } from "@/components/ui/banner"
+import { ErrorBanner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { IconButton } from "@/components/ui/icon-button"
 import { MediaImage } from "@/features/photos/media-image"
+import { type PhotoStatus, PhotoStatusOverlay } from "@/features/photos/photo-status-overlay"
 import { useDraft } from "@/features/workspace/use-draft-form"
 import type { ScreenProps } from "@/lib/routes"
-import palette from "@/theme/palette.json"
 import { Theme } from "@/theme/theme"
 
 import { MarkLayer } from "./mark-layer"
@@ -27,10 +26,16 @@ export function MarkupScreen(props: ScreenProps<"Markup">): ReactNode {
   const insets = useSafeAreaInsets()
   const exportViewRef = useRef<View>(null)
   const { state, dispatch, guard, save } = useMarkup(props, exportViewRef)
-  const [status, setStatus] = useState<"loading" | "displayed" | "unavailable">("loading")
+  const [status, setStatus] = useState<PhotoStatus>("loading")
+  const [reloadCount, setReloadCount] = useState(0)
   const draftFile = useDraft(draftName)?.files.find(({ mediaId }) => mediaId === photoId)
   const { photoSize } = state.layout
   const hasMarks = state.marks.length > 0
+
+  function reloadPhoto(): void {
+    setStatus("loading")
+    setReloadCount(reloadCount + 1)
+  }
 
   return (
     <Theme name="dark">
@@ -59,6 +64,7 @@ export function MarkupScreen(props: ScreenProps<"Markup">): ReactNode {
           >
             {!draftFile?.isUncompressed && (
               <MediaImage
+                key={reloadCount}
                 mediaId={photoId}
                 isFullSizeRequired
                 allowDownscaling={false}
@@ -67,25 +73,29 @@ export function MarkupScreen(props: ScreenProps<"Markup">): ReactNode {
                 onLoad={({ source }) =>
                   dispatch({ type: "setLayout", changes: { photoSize: source } })
                 }
-                onDisplay={() => setStatus("displayed")}
-                onUnavailable={() => setStatus("unavailable")}
+                onDisplay={() => setStatus("loaded")}
+                onUnavailable={() => setStatus("failed")}
               />
             )}
             <MarkLayer marks={state.marks} photoSize={photoSize} />
           </View>
-          <View className="flex-1 justify-center bg-background">
+          <View className="flex-1 bg-background">
             {status === "loading" && (
-              <ActivityIndicator aria-label="Loading photo" color={palette.dark.foreground} />
-            )}
-            {status === "unavailable" && (
-              <Banner
-                glyph={CloudOff}
-                className="mx-4"
-                message="The full-size photo isn't on this phone. Open it again when you have a connection."
+              <MediaImage
+                mediaId={photoId}
+                width={400}
+                contentFit="contain"
+                className="flex-1 bg-background opacity-40"
               />
             )}
-            {status === "displayed" && (
+            {status === "loaded" ? (
               <MarkupCanvas photoId={photoId} state={state} dispatch={dispatch} />
+            ) : (
+              <PhotoStatusOverlay
+                status={status}
+                subject="The full-size photo"
+                onRetry={reloadPhoto}
+              />
             )}
           </View>
         </View>
@@ -97,7 +107,7 @@ export function MarkupScreen(props: ScreenProps<"Markup">): ReactNode {
           />
           <Button
             label="Save marks"
-            disabled={!hasMarks || status !== "displayed"}
+            disabled={!hasMarks || status !== "loaded"}
             isBusy={save.isPending}
             onPress={() => save.run()}
           />

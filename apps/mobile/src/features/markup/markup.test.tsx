@@ -129,12 +129,23 @@ test("a saved photo's marked-up copy takes its index in the form and on the serv
   ])
 })
 
-test("a smaller variant never stands in for an unavailable full-size photo", async () => {
+async function failPhotoLoad() {
   await editSyncedVisit()
   await pressControl("Mark up photo 1")
   const image = within(await findExportView()).UNSAFE_getByType(Image)
-
   act(() => image.props.onError({ error: "Network request failed" }))
+}
 
-  expect(await screen.findByText(/full-size photo isn't on this phone/)).toBeOnTheScreen()
+test("a smaller variant never stands in for an unavailable full-size photo", async () => {
+  await failPhotoLoad()
+
+  expect(await screen.findByText("The full-size photo didn't load.")).toBeOnTheScreen()
+})
+
+test("Try again reloads a full-size photo that failed to load", async () => {
+  await failPhotoLoad()
+
+  await pressControl("Try again")
+
+  expect(within(await findExportView()).UNSAFE_queryAllByType(Image).length).toBe(1)
 })

@@ -12,11 +12,13 @@ export type PhotoStatus = "loading" | "loaded" | "failed"
 
 interface Props {
   status: PhotoStatus
+  /** The subject of the failure messages. */
+  subject?: string
   onRetry: () => void
 }
 
-/** Covers the gallery, whose gesture layer would intercept a press on one of its items. */
-export function PhotoStatusOverlay({ status, onRetry }: Props): ReactNode {
+/** Covers its parent, because a gallery's gesture layer would intercept a press on an item. */
+export function PhotoStatusOverlay({ status, subject = "This photo", onRetry }: Props): ReactNode {
   const colors = useColors()
   const isOffline = useSyncStatus().connection === "offline"
   return (
@@ -27,11 +29,11 @@ export function PhotoStatusOverlay({ status, onRetry }: Props): ReactNode {
       {status === "failed" && isOffline && (
         <Banner
           glyph={CloudOff}
-          message="This photo isn't on this phone yet. It loads when you have signal."
+          message={`${subject} isn't on this phone yet. It loads when you have signal.`}
         />
       )}
       {status === "failed" && !isOffline && (
-        <Banner glyph={ImageOff} message="This photo didn't load.">
+        <Banner glyph={ImageOff} message={`${subject} didn't load.`}>
           <Button label="Try again" size="compact" onPress={onRetry} />
         </Banner>
       )}
