@@ -1,4 +1,4 @@
-import type { Operation } from "@/sync/operation"
+import type { Operation, Retraction } from "@/sync/operation"
 
 const DELETION_CODES = ["not_found", "record_deleted"]
 
@@ -16,7 +16,11 @@ export function getClientNotice(operation: Operation): string | null {
 export function describeAppliedRetraction(operation: Operation): string | null {
   const { retraction } = operation
   if (retraction?.status !== "applied" || isRecordDeleted(operation)) return null
-  return retraction.body.removePhotoIds
-    ? "Removing the photos has already synced."
-    : "Hiding it from the client has already synced."
+  return `${describeRetraction(retraction)} has already synced.`
+}
+
+/** Returns the subject of a sentence about `retraction`. */
+export function describeRetraction({ body }: Retraction): string {
+  if (body.removePhotoIds) return "Removing the photos"
+  return body.projectId ? "Moving it" : "Hiding it from the client"
 }

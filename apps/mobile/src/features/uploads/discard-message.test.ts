@@ -12,10 +12,14 @@ test("discarding an unsent hide warns that the client keeps seeing the visit", (
   )
 })
 
-test("discarding a hide without a response says that it may have synced", () => {
-  const retraction = { body: { visibleToClient: false }, status: "sent" }
+test.each([
+  [{ visibleToClient: false }, "Hiding it from the client may already have synced"],
+  [{ projectId: "project-2" }, "Moving it may already have synced"],
+  [{ removePhotoIds: ["photo-1"] }, "Removing the photos may already have synced"],
+])("discarding an edit with the unanswered retraction %j names it", (body, expectedText) => {
+  const edit = buildEdit({ retraction: { body, status: "sent" } })
 
-  expect(describeLoss(buildEdit({ retraction }), [])).toMatch(/may already have synced/)
+  expect(describeLoss(edit, [])).toContain(expectedText)
 })
 
 test.each([

@@ -1,7 +1,7 @@
 import { formatCount } from "@/lib/text"
 import type { Operation } from "@/sync/operation"
 
-import { describeAppliedRetraction, getClientNotice } from "./client-notices"
+import { describeAppliedRetraction, describeRetraction, getClientNotice } from "./client-notices"
 
 export function describeLoss(operation: Operation, dependants: Operation[]): string {
   const files = [operation, ...dependants].flatMap(({ files }) => files)
@@ -25,7 +25,7 @@ function describeOutcome(operation: Operation): string {
   const appliedRetraction = describeAppliedRetraction(operation)
   if (appliedRetraction) return `${appliedRetraction} Only the rest of this change is undone.`
   if (operation.retraction?.status === "sent") {
-    return "What you hid, moved or removed may already have synced, and discarding doesn't undo that. Anything else in this change is undone."
+    return `${describeRetraction(operation.retraction)} may already have synced, so check it afterwards. The rest of this change is undone.`
   }
   if (kind === "create") return "It hasn't synced, so it's gone for good."
   const clientWarning = getClientNotice(operation) ? " The client keeps seeing it as it was." : ""
