@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react"
 import { ErrorBanner } from "@/components/ui/banner"
 import { unlinkRevision } from "@/features/approvals/approval-writes"
 import { ProjectSheet } from "@/features/projects/project-sheet"
+import { VisitMoveDialog } from "@/features/visits/visit-move-dialog"
 import { useRecord } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { useAction } from "@/lib/use-action"
@@ -16,10 +17,13 @@ const MOVABLE_RECORD_TYPES = ["visit", "snag"]
 export function DeletedRecordResolver({ operation, failure }: ResolverProps): ReactNode {
   const { recovery } = useWorkspace()
   const [isChoosing, setIsChoosing] = useState(false)
-  const { id, recordType, fields } = operation
+  const { id, recordType, recordId, fields } = operation
   const projectId = fields.projectId as string | undefined
   const project = useRecord("project", projectId)
-  const move = useAction((destinationId: string) => recovery.moveToProject(id, destinationId))
+  const visit = useRecord("visit", recordId)
+  const [destinationId, setDestinationId] = useState<string | null>(null)
+  const destination = useRecord("project", destinationId)
+  const move = useAction((nextProjectId: string) => recovery.moveToProject(id, nextProjectId))
 
   function describeFailure(): { message: string; remedies: Remedy[] } {
     if (projectId && !project && MOVABLE_RECORD_TYPES.includes(recordType)) {
@@ -46,8 +50,16 @@ export function DeletedRecordResolver({ operation, failure }: ResolverProps): Re
         <ProjectSheet
           title="Move to"
           selectedProjectId={null}
-          onSelect={move.run}
+          onSelect={recordType === "visit" ? setDestinationId : move.run}
           onClose={() => setIsChoosing(false)}
+        />
+      )}
+      {destination && (
+        <VisitMoveDialog
+          destination={destination}
+          isVisibleToClient={(fields.visibleToClient ?? visit?.visibleToClient) !== false}
+          onConfirm={() => recovery.moveToProject(id, destination.id)}
+          onClose={() => setDestinationId(null)}
         />
       )}
     </FailureActions>

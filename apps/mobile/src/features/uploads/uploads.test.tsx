@@ -116,7 +116,7 @@ test.each([
   expect(await context.owner.listRecords("visit")).toMatchObject([{ note: expectedNote }])
 })
 
-test("a visit whose project was deleted can move to another", async () => {
+test("a visit whose project was deleted moves to another after a confirmation", async () => {
   const context = await setUpOfflinePhone()
   const { owner, project } = context
   const { photoIds } = await saveVisit(context, { photoCount: 1 })
@@ -126,6 +126,8 @@ test("a visit whose project was deleted can move to another", async () => {
 
   await pressControl("Move to another project")
   await pressControl("Hill Street Café", "radio")
+  await screen.findByText(/will see this visit on their link/)
+  await pressControl("Move visit")
 
   await expectServerRecords(owner, "visit", [{ projectId: otherProject.id, photoIds }])
 })

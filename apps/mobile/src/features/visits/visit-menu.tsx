@@ -17,6 +17,7 @@ import { useRecord } from "@/features/workspace/use-records"
 import { useWorkspace } from "@/features/workspace/workspace-context"
 import { formatCount } from "@/lib/text"
 
+import { VisitMoveDialog } from "./visit-move-dialog"
 import type { Visit } from "./visit-rules"
 import { deleteVisit, updateVisit, visitCollection } from "./visit-writes"
 
@@ -79,15 +80,9 @@ export function VisitMenu({ visit }: { visit: Visit }): ReactNode {
         />
       )}
       {destination && (
-        <ConfirmDialog
-          title={`Move to ${destination.name}?`}
-          message={
-            visit.visibleToClient
-              ? `${destination.clientName} will see this visit on their link.`
-              : "The visit stays hidden from the client."
-          }
-          confirmLabel="Move visit"
-          isDestructive={false}
+        <VisitMoveDialog
+          destination={destination}
+          isVisibleToClient={visit.visibleToClient}
           onConfirm={() => updateVisit(workspace, visit, { projectId: destination.id })}
           onClose={() => setDestinationId(null)}
         />
