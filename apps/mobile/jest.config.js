@@ -11,6 +11,20 @@ const UNTRANSPILED_PACKAGES = [
   "nanoid",
 ]
 
+// The code with platform branches, and the flows that a site visit depends on.
+const ANDROID_DIRECTORIES = [
+  "components",
+  "services",
+  "theme",
+  "features/{camera,photos,session,share-link,visits}",
+]
+
+function listTestPatterns(platform) {
+  if (platform === "ios") return ["<rootDir>/src/**/*.test.{ts,tsx}"]
+  const directories = process.env.ANDROID_TESTS === "all" ? ["*"] : ANDROID_DIRECTORIES
+  return directories.map((directory) => `<rootDir>/src/${directory}/**/*.test.tsx`)
+}
+
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`)
   return {
@@ -18,8 +32,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testEnvironment: "<rootDir>/tests/setup/environment.js",
     setupFilesAfterEnv: ["<rootDir>/tests/setup/native-mocks.ts", "<rootDir>/tests/setup/hooks.ts"],
-    // Code without screens has no platform branch, so one preset is enough for `.test.ts` files.
-    testMatch: [`<rootDir>/src/**/*.test.${platform === "ios" ? "{ts,tsx}" : "tsx"}`],
+    testMatch: listTestPatterns(platform),
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
       "^@tests/(.*)$": "<rootDir>/tests/$1",
