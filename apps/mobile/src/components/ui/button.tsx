@@ -40,6 +40,7 @@ interface Props extends Omit<TouchableProps, "children"> {
   variant?: Variant
   size?: "regular" | "compact"
   isBusy?: boolean
+  maxLineCount?: number
 }
 
 export function Button({
@@ -48,6 +49,7 @@ export function Button({
   variant = "primary",
   size = "regular",
   isBusy = false,
+  maxLineCount = 2,
   disabled,
   className,
   ...props
@@ -76,7 +78,7 @@ export function Button({
       )}
       <Text
         variant={size === "compact" ? "label" : "strong"}
-        numberOfLines={2}
+        numberOfLines={maxLineCount}
         maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         className="shrink text-center"
         style={{ color: colors[color] }}

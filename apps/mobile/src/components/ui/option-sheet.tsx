@@ -64,10 +64,11 @@ function OptionList({
             {query ? "Nothing matches. Try another word." : emptyMessage}
           </Text>
         }
-        renderItem={({ item: { value: optionValue, ...option } }) => (
+        renderItem={({ item: { value: optionValue, ...option }, index }) => (
           <ListRow
             {...option}
             maxLineCount={2}
+            className={index === matches.length - 1 ? "border-b-0" : undefined}
             role="radio"
             aria-checked={optionValue === value}
             trailing={optionValue === value && <Icon glyph={Check} />}

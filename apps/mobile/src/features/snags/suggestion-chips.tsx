@@ -26,6 +26,7 @@ export function SuggestionChips({ names, text, onSelect }: Props): ReactNode {
             accessibilityHint="Fills in the field above"
             aria-selected={isSelected}
             size="compact"
+            maxLineCount={1}
             variant={isSelected ? "primary" : "secondary"}
             className="max-w-64"
             onPress={() => onSelect(name)}

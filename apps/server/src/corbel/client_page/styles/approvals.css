@@ -142,6 +142,9 @@
 .confirmation .button-row {
   margin-top: 20px;
 }
+.decisions-title {
+  margin-block: 28px 2px;
+}
 .decision {
   position: relative;
   flex-wrap: wrap;

@@ -4,6 +4,9 @@
   {% for approval, revision in section.pending %}
   {{ render_request_form(link, approval, revision) }}
   {% endfor %}
+  {% if section.pending and section.decided %}
+  <h2 class="decisions-title">Your decisions</h2>
+  {% endif %}
   {% for approval in section.decided %}
   <article class="row decision" id="approval-{{ approval.id }}">
     <h3 dir="auto">{{ approval.title }}</h3>
