@@ -40,14 +40,17 @@ export class FaultyPhone {
     const { fetch } = phone.network
     phone.network.fetch = (request, init) => {
       const sendRequest = async () => {
-        const response = await fetch(request, init)
+        // Only the headers are tracked: Node's fetch can leave an aborted body unsettled forever.
+        const pendingResponse = fetch(request, init)
+        this.requestsInFlight.add(pendingResponse)
+        const response = await pendingResponse.finally(() =>
+          this.requestsInFlight.delete(pendingResponse),
+        )
         onResponseBody(await response.clone().text())
         return response
       }
       const fault = NETWORK_FAULTS[this.networkFaults.shift()]
-      const result = fault ? fault(sendRequest) : sendRequest()
-      this.requestsInFlight.add(result)
-      return result.finally(() => this.requestsInFlight.delete(result))
+      return fault ? fault(sendRequest) : sendRequest()
     }
     for (const methodName of ["setItem", "removeItem"]) {
       const write = phone.storage[methodName]
