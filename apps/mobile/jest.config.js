@@ -49,6 +49,7 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   globalSetup: "<rootDir>/tests/setup/start-server.ts",
   globalTeardown: "<rootDir>/tests/setup/stop-server.ts",
+  testSequencer: "<rootDir>/tests/setup/sequencer.js",
   testTimeout: 120_000,
   maxWorkers: Math.min(require("node:os").availableParallelism(), 3),
   workerIdleMemoryLimit: "1500MB",
