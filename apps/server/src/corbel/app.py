@@ -41,6 +41,8 @@ def create_app(
 
     @asynccontextmanager
     async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
+        # A backup reads this directory, even before the first upload.
+        settings.media_directory.mkdir(parents=True, exist_ok=True)
         async with context.change_listener.run_listener(), run_scheduler(context):
             yield
         await engine.dispose()

@@ -31,29 +31,56 @@ def empty_database_url():
         yield database_url
 
 
-def test_documented_restore_brings_back_links_and_resets_phones(
-    empty_database_url, deployment, tmp_path
+@pytest.fixture
+def back_up_server(deployment, tmp_path):
+    deployment.environment["BACKUP_DIRECTORY"] = str(tmp_path / "backup")
+    return lambda: run_documented_commands("Backup", deployment.environment)
+
+
+@pytest.fixture
+def restore_server(deployment, empty_database_url, tmp_path):
+    def restore_and_restart_server():
+        deployment.kill_server()
+        deployment.environment.update(
+            DATABASE_URL=empty_database_url, MEDIA_DIRECTORY=str(tmp_path / "restored")
+        )
+        run_documented_commands("Restore", deployment.environment)
+        deployment.start_server()
+
+    return restore_and_restart_server
+
+
+def test_documented_restore_brings_back_the_link(
+    empty_database_url, deployment, back_up_server, restore_server
 ):
-    environment = deployment.environment
-    environment["BACKUP_DIRECTORY"] = str(tmp_path / "backup")
     owner = deployment.create_owner()
     project = owner.create_project()
     visit = owner.create_visit(project, [build_photo()])
     photo_path = f"/c/{project['shareToken']}/media/{visit['photoIds'][0]}"
     expected_photo = owner.get(photo_path).raise_for_status().content
-
-    run_documented_commands("Backup", environment)
+    back_up_server()
     owner.delete(f"/visits/{visit['id']}").raise_for_status()
-    owner.create_visit(project)
     new_token = owner.post_json(f"/projects/{project['id']}/share/regenerate")["shareToken"]
-    cursor = owner.get("/sync").json()["cursor"]
-    deployment.kill_server()
-    environment.update(DATABASE_URL=empty_database_url, MEDIA_DIRECTORY=str(tmp_path / "restored"))
-    run_documented_commands("Restore", environment)
-    deployment.start_server()
+
+    restore_server()
 
     assert owner.get(photo_path).content == expected_photo
     assert owner.get(f"/c/{new_token}").status_code == 404
+
+
+def test_documented_restore_resets_phones(
+    empty_database_url, deployment, back_up_server, restore_server
+):
+    owner = deployment.create_owner()
+    project = owner.create_project()
+    visit = owner.create_visit(project)
+    back_up_server()
+    owner.delete(f"/visits/{visit['id']}").raise_for_status()
+    owner.create_visit(project)
+    cursor = owner.get("/sync").json()["cursor"]
+
+    restore_server()
+
     # These changes reuse the sequence numbers that `cursor` has already passed.
     new_visits = [owner.create_visit(project) for _ in range(10)]
     page = owner.get("/sync", params={"cursor": cursor}).json()
