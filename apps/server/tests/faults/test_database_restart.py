@@ -97,7 +97,25 @@ def test_restarts_under_load_lose_and_duplicate_nothing(cluster, deployment):
     assert {owner.get(f"/media/{visit['photoIds'][0]}").status_code for visit in visits} == {200}
 
 
-def test_outage_is_reported_and_live_updates_resume_after_it(read_log, cluster, stopped_deployment):
+def test_outage_is_reported_to_every_caller(read_log, cluster, stopped_deployment):
+    deployment = stopped_deployment
+    deployment.start_server()
+    owner = deployment.create_owner()
+    project = owner.create_project()
+
+    cluster.stop_server("fast")
+
+    assert get_error(owner.get("/health")) == (503, "database_unavailable")
+    page = owner.get(f"/c/{project['shareToken']}")
+    assert page.status_code == 503
+    assert "<h1>Temporarily unavailable</h1>" in page.text
+    with pytest.raises(ConnectionClosed) as closure:
+        receive_event_type(deployment.open_events(owner.token))
+    assert closure.value.rcvd.code == CloseCode.TRY_AGAIN_LATER
+    assert "Traceback" not in read_log()
+
+
+def test_live_updates_resume_after_an_outage(read_log, cluster, stopped_deployment):
     deployment = stopped_deployment
     deployment.start_server()
     owner = deployment.create_owner()
@@ -106,13 +124,6 @@ def test_outage_is_reported_and_live_updates_resume_after_it(read_log, cluster, 
     assert receive_event_type(websocket) == "ready"
 
     cluster.stop_server("fast")
-    assert get_error(owner.get("/health")) == (503, "database_unavailable")
-    page = owner.get(f"/c/{project['shareToken']}")
-    assert page.status_code == 503
-    assert "<h1>Temporarily unavailable</h1>" in page.text
-    with pytest.raises(ConnectionClosed) as closure:
-        receive_event_type(deployment.open_events(owner.token))
-    assert closure.value.rcvd.code == CloseCode.TRY_AGAIN_LATER
     assert wait_until(lambda: "failed and will be repeated" in read_log())
     cluster.start_server()
 

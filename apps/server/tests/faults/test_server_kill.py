@@ -6,10 +6,8 @@ from tests.faults.factories import build_padded_pdf, build_upload, send_partial_
 from tests.utilities import wait_until
 
 
-def test_kill_during_uploads_loses_nothing_acknowledged_and_serves_no_partial_file(deployment):
-    owner = deployment.create_owner()
-    visit = owner.create_visit(owner.create_project(), [build_photo((64, 48))])
-    content = build_padded_pdf(4 * MEGABYTE)
+def kill_during_uploads(deployment, owner, content):
+    """Kill and restart the server during two uploads, and return their requests by media path."""
     uploads = dict(build_upload(owner, "drawingRevision", content) for _ in range(2))
     incomplete_request, uncommitted_request = uploads.values()
 
@@ -26,9 +24,25 @@ def test_kill_during_uploads_loses_nothing_acknowledged_and_serves_no_partial_fi
     for path in deployment.list_temporary_paths():
         os.utime(path, (0, 0))
     deployment.start_server()
+    return uploads
+
+
+def test_kill_loses_nothing_acknowledged(deployment):
+    owner = deployment.create_owner()
+    visit = owner.create_visit(owner.create_project(), [build_photo((64, 48))])
+
+    kill_during_uploads(deployment, owner, build_padded_pdf(4 * MEGABYTE))
 
     assert owner.list_records("visit") == [visit]
     assert decode_response_image(owner.get(f"/media/{visit['photoIds'][0]}")).size == (64, 48)
+
+
+def test_killed_upload_leaves_nothing_until_it_is_repeated(deployment):
+    owner = deployment.create_owner()
+    content = build_padded_pdf(4 * MEGABYTE)
+
+    uploads = kill_during_uploads(deployment, owner, content)
+
     assert wait_until(lambda: not deployment.list_temporary_paths())
     for media_path, request in uploads.items():
         assert owner.get(media_path).status_code == 404
