@@ -1,4 +1,3 @@
-import type { ChangePage } from "../../../apps/mobile/src/api/types"
 import { getClientUrl, LOGO_PATH } from "../../../testing/studio-client"
 import { findRecord, signInMember } from "../demo-studio"
 import type { Driver } from "../driver"
@@ -7,7 +6,6 @@ export async function runScenario(driver: Driver): Promise<void> {
   await captureSignIn(driver)
   await captureStudioSetup(driver)
   await captureFirstProject(driver)
-  await capturePartialDownload(await driver.openDevice())
 }
 
 async function captureSignIn(driver: Driver): Promise<void> {
@@ -89,23 +87,4 @@ async function captureFirstProject(driver: Driver): Promise<void> {
   const owner = await signInMember("new@example.com")
   await driver.page.goto(getClientUrl(await findRecord(owner, "project", "Courtyard House")))
   await driver.capturePage("client-page-first-day")
-}
-
-/** Delivers the projects and never the next page, which holds their tabs in the first load. */
-async function capturePartialDownload(driver: Driver): Promise<void> {
-  await driver.page.route("**/sync*", async (route) => {
-    if (new URL(route.request().url()).searchParams.get("cursor")) return
-    const response = await route.fetch()
-    const page = (await response.json()) as ChangePage
-    const changes = page.changes.filter(({ type }) => type === "project")
-    await route.fulfill({ response, json: { ...page, changes, hasMore: true } })
-  })
-  await driver.signIn()
-  await driver.pressControl(/^Courtyard House/)
-  for (const name of ["Drawings", "Approvals", "Fees"]) {
-    await driver.pressControl(name, "tab")
-    await driver.captureScreen(`${name.toLowerCase()}-first-load`)
-  }
-  await driver.pressButtons("Back", "Search")
-  await driver.captureScreen("search-first-load")
 }

@@ -43,8 +43,12 @@ async function capturePartialDownload(driver: Driver): Promise<void> {
   await driver.signIn()
   await driver.pressControl(/^Courtyard House/)
   await driver.captureScreen("first-load-visits")
-  await driver.pressControl("Snags", "tab")
-  await driver.captureScreen("first-load-snags")
+  for (const name of ["Drawings", "Approvals", "Snags", "Fees"]) {
+    await driver.pressControl(name, "tab")
+    await driver.captureScreen(`first-load-${name.toLowerCase()}`)
+  }
+  await driver.pressButtons("Back", "Search")
+  await driver.captureScreen("first-load-search")
   await driver.page.close()
 }
 
